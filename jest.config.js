@@ -1,0 +1,33 @@
+const untranspiledPackages = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@shopify/flash-list',
+  '@gorhom',
+  '@notifee',
+  '@dr.pogodin',
+  '@sayem314',
+  '@exodus',
+  'geodesy',
+  'standard-navigation',
+  'uuid',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-worklets/jest/resolver',
+  roots: [
+    '<rootDir>/src',
+    '<rootDir>/test',
+    '<rootDir>/dev',
+    '<rootDir>/scripts',
+  ],
+  testMatch: ['**/*.test.ts?(x)'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
+  transformIgnorePatterns: [
+    `node_modules/(?!(${untranspiledPackages.join('|')})/)`,
+  ],
+  // The first whole-app test of a worker also transpiles React Native.
+  testTimeout: 120_000,
+};
