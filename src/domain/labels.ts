@@ -1,0 +1,22 @@
+import type { Category, ExpiryStatus, MemberType } from './model';
+
+export const CATEGORY_LABELS: Record<Category, string> = {
+  food: 'Food',
+  water: 'Water',
+  medicine: 'Medicine',
+  ammunition: 'Ammunition',
+  fuel: 'Fuel',
+};
+
+export const MEMBER_TYPE_LABELS: Record<MemberType, string> = {
+  adultMale: 'Adult male',
+  adultFemale: 'Adult female',
+  child: 'Child',
+  toddler: 'Toddler',
+};
+
+export const EXPIRY_STATUS_LABELS: Record<ExpiryStatus, string> = {
+  ok: 'OK',
+  soon: 'Soon',
+  expired: 'Expired',
+};

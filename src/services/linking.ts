@@ -1,0 +1,6 @@
+export interface Linking {
+  /** Opens the app's page in the system settings. Never rejects. */
+  openSettings(): Promise<void>;
+  /** Resolves false when no installed map app accepts the position. */
+  openMap(latitude: number, longitude: number): Promise<boolean>;
+}
