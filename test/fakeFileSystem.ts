@@ -156,9 +156,9 @@ export function createFakeFileSystem(): FakeFileSystem {
         directories: directories.filter(key => !isWithin(key, path)),
       }));
     },
-    async readBytes(path) {
+    async readBytes(path, maxByteCount) {
       checkOperation('readBytes', path);
-      return readFile(path);
+      return readFile(path).slice(0, maxByteCount);
     },
     async writeText(path, text) {
       writeFile('writeText', path, strToU8(text));

@@ -13,7 +13,8 @@ export interface FileSystem {
   copyFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** Removes a file or a directory tree. A missing `path` is not an error. */
   remove(path: string): Promise<void>;
-  readBytes(path: string): Promise<Uint8Array>;
+  /** Reads the whole file, or at most `maxByteCount` bytes of a non-empty one. */
+  readBytes(path: string, maxByteCount?: number): Promise<Uint8Array>;
   /** Writes UTF-8. */
   writeText(path: string, text: string): Promise<void>;
   /** Returns the URI under which an `<Image>` loads `path`. */
