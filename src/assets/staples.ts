@@ -40,7 +40,7 @@ const STAPLE_ROWS: readonly StapleRow[] = [
   ['Chickpeas, canned, drained', 139, true, '16358', ['garbanzo beans', 'tinned']],
   ['Canned tuna in oil', 198, true, '15119', ['tinned']],
   ['Canned sardines in oil', 208, true, '15088', ['pilchards', 'tinned']],
-  ['Canned chicken', 185, false, '05311', ['tinned']],
+  ['Canned chicken', 185, true, '05311', ['tinned']],
   ['Canned luncheon meat', 334, false, '07045', ['spam', 'pork', 'tinned']],
   ['Canned corned beef', 250, false, '13348', ['bully beef', 'tinned']],
   ['Pasta sauce', 50, false, '06931', ['marinara', 'spaghetti sauce']],
