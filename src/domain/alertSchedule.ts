@@ -1,4 +1,5 @@
 import {
+  type AlertGroup,
   type DatedItem,
   describeAlert,
   describeRenewalAlert,
@@ -24,9 +25,16 @@ export interface ScheduledAlert {
 
 type AlertFields = Pick<Item, 'expiryDate' | 'reminderDays' | 'quantity'>;
 
+/** Returns true when `item` has an `expiryDate` and is not used up. */
+export function hasAlerts<Fields extends AlertFields>(
+  item: Fields,
+): item is Fields & { expiryDate: IsoDate } {
+  return item.expiryDate !== null && item.quantity > 0;
+}
+
 /** Returns the reminder day and the expiry day of `item` as day numbers. */
 function getAlertDayNumbers(item: AlertFields): number[] {
-  if (item.expiryDate === null || item.quantity === 0) {
+  if (!hasAlerts(item)) {
     return [];
   }
   const expiryDayNumber = toDayNumber(item.expiryDate);
@@ -44,11 +52,6 @@ function getAlertTimestamp(alertDate: IsoDate): number {
   return toLocalDate(alertDate).setHours(ALERT_HOUR);
 }
 
-/** Returns true when `item` has an `expiryDate` and is not used up. */
-export function hasAlerts(item: Item): item is DatedItem {
-  return getAlertDayNumbers(item).length > 0;
-}
-
 /** Returns the ids of the alerts that announce `item`, past ones included. */
 export function getNotificationIds(item: AlertFields): string[] {
   return getAlertDayNumbers(item).map(getAlertId);
@@ -64,18 +67,18 @@ function getFirstFutureDayNumber(now: Date): number {
 function groupItemsByAlertDay(
   items: readonly Item[],
   firstDayNumber: number,
-): Map<number, DatedItem[]> {
-  const itemsByDayNumber = new Map<number, DatedItem[]>();
-  for (const item of items) {
+): Map<number, AlertGroup> {
+  const itemsByDayNumber = new Map<number, AlertGroup>();
+  for (const item of items.filter(hasAlerts)) {
     for (const dayNumber of getAlertDayNumbers(item)) {
-      if (dayNumber >= firstDayNumber) {
-        const group = itemsByDayNumber.get(dayNumber);
-        // An item without an expiryDate has no alert day.
-        if (group === undefined) {
-          itemsByDayNumber.set(dayNumber, [item as DatedItem]);
-        } else {
-          group.push(item as DatedItem);
-        }
+      if (dayNumber < firstDayNumber) {
+        continue;
+      }
+      const group = itemsByDayNumber.get(dayNumber);
+      if (group === undefined) {
+        itemsByDayNumber.set(dayNumber, [item]);
+      } else {
+        group.push(item);
       }
     }
   }
@@ -97,25 +100,23 @@ export function buildAlertSchedule(
   now: Date,
 ): ScheduledAlert[] {
   const groups = groupItemsByAlertDay(items, getFirstFutureDayNumber(now));
-  // A typed array sorts numerically without a comparator callback.
-  const dayNumbers = Int32Array.from(groups.keys()).sort();
-  const isTruncated = dayNumbers.length > MAX_PENDING_ALERT_COUNT;
+  const isTruncated = groups.size > MAX_PENDING_ALERT_COUNT;
 
-  return Array.from(
-    dayNumbers.slice(0, MAX_PENDING_ALERT_COUNT),
-    (dayNumber, index) => {
+  return [...groups]
+    .sort((first, second) => first[0] - second[0])
+    .slice(0, MAX_PENDING_ALERT_COUNT)
+    .map(([dayNumber, group], index) => {
       const alertDate = fromDayNumber(dayNumber);
-      const group = (groups.get(dayNumber) ?? []).sort(compareByExpiryDate);
       const isRenewal = isTruncated && index === MAX_PENDING_ALERT_COUNT - 1;
       const describe = isRenewal ? describeRenewalAlert : describeAlert;
+      group.sort(compareByExpiryDate);
       return {
         id: getAlertId(dayNumber),
         timestamp: getAlertTimestamp(alertDate),
         ...describe(group, alertDate),
         itemIds: group.map(item => item.id),
       };
-    },
-  );
+    });
 }
 
 /** Returns the items that the alert `alertId` announces. */

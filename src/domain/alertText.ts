@@ -5,22 +5,25 @@ const MAX_LISTED_ITEM_COUNT = 4;
 
 export type DatedItem = Item & { expiryDate: IsoDate };
 
+/** The items of one alert, sorted by `expiryDate`. */
+export type AlertGroup = [DatedItem, ...DatedItem[]];
+
 interface AlertText {
   title: string;
   body: string;
 }
 
-function formatTitle(items: readonly DatedItem[], alertDate: IsoDate): string {
+function formatTitle(items: AlertGroup, alertDate: IsoDate): string {
   const { name, expiryDate } = items[0];
   if (items.length === 1) {
     return `${name} expires ${formatDaysUntil(expiryDate, alertDate)}`;
   }
-  const allExpireToday = items[items.length - 1].expiryDate === alertDate;
+  const allExpireToday = items.every(item => item.expiryDate === alertDate);
   const otherCount = formatNumber(items.length - 1);
   return `${name} and ${otherCount} more expire ${allExpireToday ? 'today' : 'soon'}`;
 }
 
-function formatBody(items: readonly DatedItem[], alertDate: IsoDate): string {
+function formatBody(items: AlertGroup, alertDate: IsoDate): string {
   if (items.length === 1) {
     const { storageLocation } = items[0];
     const advice = 'Use it or replace it.';
@@ -40,9 +43,8 @@ function formatBody(items: readonly DatedItem[], alertDate: IsoDate): string {
   return lines.join('\n');
 }
 
-/** `items` must be non-empty and sorted by `expiryDate`. */
 export function describeAlert(
-  items: readonly DatedItem[],
+  items: AlertGroup,
   alertDate: IsoDate,
 ): AlertText {
   return {
@@ -53,7 +55,7 @@ export function describeAlert(
 
 /** The text of the last registered alert when later ones did not fit. */
 export function describeRenewalAlert(
-  items: readonly DatedItem[],
+  items: AlertGroup,
   alertDate: IsoDate,
 ): AlertText {
   return {
