@@ -1,0 +1,8 @@
+<?xml version="1.0" encoding="utf-8"?>
+<manifest xmlns:android="http://schemas.android.com/apk/res/android"
+    xmlns:tools="http://schemas.android.com/tools">
+
+    <!-- Notifee and ML Kit merge this permission. Without it no library can open a socket. -->
+    <uses-permission android:name="android.permission.INTERNET" tools:node="remove" />
+
+</manifest>
