@@ -1,0 +1,61 @@
+import type { Guide } from '@/domain/guide';
+
+import { NHS } from '../issuingBodies';
+
+export const burns: Guide = {
+  id: 'burns',
+  group: 'firstAid',
+  title: 'Burns',
+  summary: 'Cool, cover, know when to call',
+  icon: 'flame-outline',
+  keywords: [
+    'burned',
+    'burnt',
+    'burning',
+    'scald',
+    'scalded',
+    'scalding',
+    'blister',
+    'hot water',
+    'boiling water burn',
+    'hot oil',
+    'steam',
+    'chemical burn',
+    'acid',
+    'electrical burn',
+    'electric shock',
+    'electrocuted',
+    'sunburn',
+    'cling film',
+    'plastic wrap',
+  ],
+  sources: [NHS],
+  body: `
+> **Call emergency services** if the burn is bigger than their hand, deep, white or charred, circles a limb, is on the face, hands, feet or genitals, is chemical or electrical, or if breathing is hard.
+
+## Do this now
+
+1. **Cool it under cool running water for 20 minutes,** once you are both safe.
+2. **Take off jewellery and clothing** near the burn, unless stuck to it.
+3. **Keep the rest of the body warm** while you cool the burn.
+4. **Lay cling film (plastic wrap) on top,** loosely.
+5. **Get medical advice for any burn on a child.**
+
+### Chemical burns
+
+Brush off any powder first. Then rinse for 20 minutes or longer. For a splash in the eye, see [Poisoning](guide:poisoning).
+
+## Do not
+
+- Do not put ice, butter, oil, cream or toothpaste on it.
+- Do not burst blisters.
+- Do not wrap cling film around a limb, or put it on the face.
+- Do not put a child in a cold bath.
+
+## If help is far away
+
+- With no tap, pour on bottled water or use a wet towel.
+- Cooling still helps up to 3 hours after the burn.
+- Watch for [shock](guide:shock).
+`,
+};

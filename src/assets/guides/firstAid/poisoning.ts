@@ -1,0 +1,63 @@
+import type { Guide } from '@/domain/guide';
+
+import { OREGON_POISON_CENTER } from '../issuingBodies';
+
+export const poisoning: Guide = {
+  id: 'poisoning',
+  group: 'firstAid',
+  title: 'Poisoning',
+  summary: 'Swallowed, splashed or breathed in',
+  icon: 'skull-outline',
+  keywords: [
+    'poisoned',
+    'swallowed',
+    'swallowed bleach',
+    'drank bleach',
+    'drank',
+    'ate',
+    'overdose',
+    'too many pills',
+    'tablets',
+    'paracetamol',
+    'acetaminophen',
+    'chemical',
+    'chemical in eye',
+    'bleach in eye',
+    'eye',
+    'button battery',
+    'cleaning product',
+    'detergent',
+    'pesticide',
+    'antifreeze',
+    'mushroom',
+    'berries',
+    'toxic',
+    'inhaled',
+  ],
+  sources: [OREGON_POISON_CENTER],
+  body: `
+> **Call emergency services** if they do not respond or are not breathing. Otherwise call your poison centre now. In the US it is 1-800-222-1222.
+
+## Do this now
+
+1. **Breathed in?** Get them into fresh air.
+2. **On the skin?** Take off the clothing and rinse for 15 to 20 minutes.
+3. **In an eye?** Rinse it for 20 minutes.
+4. **Swallowed?** Call for advice before you give anything.
+5. **Have the facts ready:** what it was, how much, and their age and weight.
+6. **If they stop responding,** use the [recovery position](guide:recovery-position) if they are breathing normally, and [CPR](guide:cpr-adult) if not.
+
+> **A swallowed button battery** needs the emergency department at once.
+
+### Other poisons
+
+- **Opioid overdose, not breathing normally:** give CPR with breaths, and naloxone if you have it.
+- **Fumes from a heater, stove or engine:** see [Carbon monoxide](guide:carbon-monoxide).
+
+## Do not
+
+- Do not make them vomit.
+- Do not give ipecac, salt water, mustard or raw egg.
+- Do not give charcoal at home.
+`,
+};

@@ -1,0 +1,22 @@
+export const AAP = 'American Academy of Pediatrics';
+export const AHA = 'American Heart Association';
+export const ANAPHYLAXIS_UK = 'Anaphylaxis UK';
+export const CDC = 'US Centers for Disease Control and Prevention';
+export const DHS = 'US Department of Homeland Security';
+export const EPA = 'US Environmental Protection Agency';
+export const FDA = 'US Food and Drug Administration';
+export const FEMA = 'US Federal Emergency Management Agency';
+export const FLYING_DOCTOR = 'Royal Flying Doctor Service';
+export const IFRC =
+  'International Federation of Red Cross and Red Crescent Societies';
+export const MSF = 'Médecins Sans Frontières';
+export const NHS = 'UK National Health Service';
+export const NOAA = 'US National Oceanic and Atmospheric Administration';
+export const NWS = 'US National Weather Service';
+export const OREGON_POISON_CENTER = 'Oregon Poison Center';
+export const RED_CROSS = 'American Red Cross';
+export const RESUSCITATION_COUNCIL = 'Resuscitation Council UK';
+export const ST_JOHN = 'St John Ambulance';
+export const USDA = 'US Department of Agriculture';
+export const WHO = 'World Health Organization';
+export const WMS = 'Wilderness Medical Society';

@@ -1,0 +1,126 @@
+import type { Guide } from './guide';
+import { memoize } from './memoize';
+import { splitQuery } from './searchText';
+
+const GRAMMAR_WORDS = `a about am an and are be been being by can cannot cant
+  could did do does doesnt dont for from get getting got had has have having he
+  help her hes him his how i if im in is isnt it its ive just me my need no not
+  of on or our please she shes should so some that the their them there they
+  think this to too treat up very was we were what when where who why will with
+  wont you your`;
+
+const PERSON_WORDS = `adult baby brother child children dad daughter father
+  friend husband infant kid man mom mother mum newborn person sister somebody
+  someone son toddler wife woman`;
+
+/**
+ * Words that select no guide in a query of several words: "child burn" is
+ * about burns, not about CPR for children. They still complete a phrase, which
+ * is what separates "baby not breathing" from "not breathing".
+ */
+const FILLER_WORDS = new Set(splitQuery(`${GRAMMAR_WORDS} ${PERSON_WORDS}`));
+
+const PUNCTUATION_PATTERN = /[-_.,;:!?"“”()/&+]/g;
+const APOSTROPHE_PATTERN = /['‘’]/g;
+
+interface GuideIndex {
+  titleWords: string[];
+  /** The title and each keyword, as words. */
+  phrases: string[][];
+  /** The distinct words of `phrases`. */
+  words: string[];
+}
+
+interface Query {
+  /** Prefixes to match. */
+  terms: string[];
+  fillerWords: Set<string>;
+}
+
+interface Match {
+  guide: Guide;
+  termCount: number;
+  titleTermCount: number;
+  phraseLength: number;
+}
+
+function splitWords(text: string): string[] {
+  return splitQuery(
+    text.replace(APOSTROPHE_PATTERN, '').replace(PUNCTUATION_PATTERN, ' '),
+  );
+}
+
+/** Makes a plural a prefix of its singular: "seizures" finds "seizure". */
+function removePluralSuffix(word: string): string {
+  return word.length > 3 && word.endsWith('s') ? word.slice(0, -1) : word;
+}
+
+function parseQuery(text: string): Query {
+  const words = [...new Set(splitWords(text))];
+  const contentWords = words.filter(word => !FILLER_WORDS.has(word));
+  const terms = contentWords.length > 0 ? contentWords : words;
+  return {
+    terms: terms.map(removePluralSuffix),
+    fillerWords: new Set(words.filter(word => FILLER_WORDS.has(word))),
+  };
+}
+
+const getGuideIndex = memoize((guide: Guide): GuideIndex => {
+  const titleWords = splitWords(guide.title);
+  const phrases = [titleWords, ...guide.keywords.map(splitWords)];
+  return { titleWords, phrases, words: [...new Set(phrases.flat())] };
+});
+
+function countMatchingTerms(terms: string[], words: string[]): number {
+  return terms.filter(term => words.some(word => word.startsWith(term))).length;
+}
+
+/** Returns the word count of the longest phrase that `query` holds in full. */
+function getLongestPhraseLength(phrases: string[][], query: Query): number {
+  const isInQuery = (word: string): boolean =>
+    query.fillerWords.has(word) ||
+    query.terms.some(term => word.startsWith(term));
+  const lengths = phrases
+    .filter(phrase => phrase.every(isInQuery))
+    .map(phrase => phrase.length);
+  return Math.max(0, ...lengths);
+}
+
+function matchGuide(guide: Guide, query: Query): Match | null {
+  const { titleWords, phrases, words } = getGuideIndex(guide);
+  const termCount = countMatchingTerms(query.terms, words);
+  if (termCount === 0) {
+    return null;
+  }
+  return {
+    guide,
+    termCount,
+    titleTermCount: countMatchingTerms(query.terms, titleWords),
+    phraseLength: getLongestPhraseLength(phrases, query),
+  };
+}
+
+function compareMatches(first: Match, second: Match): number {
+  return (
+    second.termCount - first.termCount ||
+    second.titleTermCount - first.titleTermCount ||
+    second.phraseLength - first.phraseLength
+  );
+}
+
+/**
+ * Returns the guides whose title or keywords match any word of `query` by
+ * prefix, so one unknown word never hides a guide. Ranks by matched words, then
+ * by matches in the title, then by the longest complete keyword, then by the
+ * order of `guides`. A blank `query` returns every guide.
+ */
+export function searchGuides(guides: readonly Guide[], query: string): Guide[] {
+  if (query.trim() === '') {
+    return [...guides];
+  }
+  const parsedQuery = parseQuery(query);
+  return guides
+    .flatMap(guide => matchGuide(guide, parsedQuery) ?? [])
+    .sort(compareMatches)
+    .map(match => match.guide);
+}
