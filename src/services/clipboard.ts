@@ -1,0 +1,4 @@
+export interface Clipboard {
+  /** Reports neither success nor failure. */
+  copyText(text: string): void;
+}
