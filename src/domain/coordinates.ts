@@ -27,7 +27,7 @@ function formatDecimal({ latitude, longitude }: Coordinates): string {
 
 function formatDms({ latitude, longitude }: Coordinates): string {
   // geodesy's narrow spaces would take a full cell each in a monospaced font.
-  return [Dms.toLat(latitude, 'dms', 1), Dms.toLon(longitude, 'dms', 1)]
+  return [Dms.toLat(latitude, 'dms'), Dms.toLon(longitude, 'dms')]
     .map(angle => angle.replaceAll(Dms.separator, ''))
     .join(', ');
 }

@@ -7,7 +7,7 @@ import { getFixAgeMs, MAX_LIVE_AGE_MS } from './position';
 const MAX_UNSTATED_ACCURACY_M = 100;
 
 const timeFormat = new Intl.DateTimeFormat(undefined, {
-  hour: '2-digit',
+  hour: 'numeric',
   minute: '2-digit',
   second: '2-digit',
 });

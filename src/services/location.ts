@@ -11,7 +11,7 @@ export interface LocationListener {
 }
 
 export interface Location {
-  /** Shows the system dialog. The next watch reports the answer. */
+  /** Shows the system dialog. The next watch reports the answer. Never rejects. */
   requestPermission(): Promise<void>;
   /** Asks again if an iOS "Allow Once" has expired. Otherwise does nothing. */
   renewPermission(): void;

@@ -2,38 +2,39 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { CoordinateFormat, LocationFix } from '@/domain/model';
 import { parseStoredFix, type PositionState } from '@/domain/position';
-import type { Lifecycle } from '@/services/lifecycle';
-import type { Location } from '@/services/location';
-import type { KeyValueStorage } from '@/services/storage';
 
+import type { AppStore } from './appStore';
 import { runInForeground, shareTask, type StartTask } from './foregroundTask';
 import { type PositionWatch, startPositionWatch } from './positionWatch';
+import { updateDeviceState, updateSettings } from './settingsActions';
 
 export const LAST_FIX_KEY = 'lastFix';
 
 /** Choices that take effect at once, whether or not they can be stored. */
 export interface PositionChoices {
   hasRequestedPermission: boolean;
-  /** Overrides the stored format until that is saved. */
+  /** Overrides the stored format until it has been saved. */
   unsavedFormat: CoordinateFormat | null;
 }
+
+const NO_CHOICES: PositionChoices = {
+  hasRequestedPermission: false,
+  unsavedFormat: null,
+};
 
 export interface PositionStore {
   state: StoreApi<PositionState>;
   choices: StoreApi<PositionChoices>;
   startTracking: StartTask;
+  /** Never rejects. */
   requestPermission(): Promise<void>;
-  /** Drops the fix from memory, for when its stored copy has been erased. */
-  forgetFix(): void;
+  /** A rejection means that `format` applies only until the app restarts. */
+  selectFormat(format: CoordinateFormat): Promise<void>;
 }
 
-/** Lives outside the app store, so that no storage failure can freeze it. */
-export function createPositionStore(services: {
-  location: Location;
-  lifecycle: Lifecycle;
-  storage: KeyValueStorage;
-}): PositionStore {
-  const { location, lifecycle, storage } = services;
+/** Stays outside the write queue, so that no storage failure can freeze it. */
+export function createPositionStore(appStore: AppStore): PositionStore {
+  const { location, lifecycle, storage } = appStore.services;
   const state = createStore<PositionState>(() => ({
     permission: null,
     isSwitchedOff: false,
@@ -41,18 +42,26 @@ export function createPositionStore(services: {
     searchStartedAt: null,
     refreshedAt: Date.now(),
   }));
-  const choices = createStore<PositionChoices>(() => ({
-    hasRequestedPermission: false,
-    unsavedFormat: null,
-  }));
+  const choices = createStore<PositionChoices>(() => NO_CHOICES);
   let watch: PositionWatch | null = null;
   let savedFix: LocationFix | null = null;
+
+  appStore.subscribe((current, previous) => {
+    if (current.eraseCount !== previous.eraseCount) {
+      state.setState({ fix: null });
+      choices.setState(NO_CHOICES);
+    }
+  });
+
+  /** Nothing is written to storage that failed to load. */
+  function isStorageWritable(): boolean {
+    return appStore.getState().status === 'ready';
+  }
 
   async function restoreFix(): Promise<void> {
     const values = await storage.getMany([LAST_FIX_KEY]).catch(() => null);
     const fix = parseStoredFix(values?.[LAST_FIX_KEY] ?? 'null');
-    const shownFix = state.getState().fix;
-    if (fix !== null && shownFix === null) {
+    if (fix !== null && state.getState().fix === null) {
       savedFix = fix;
       state.setState({ fix });
     }
@@ -60,7 +69,7 @@ export function createPositionStore(services: {
 
   async function saveFix(): Promise<void> {
     const { fix } = state.getState();
-    if (fix === null || fix === savedFix) {
+    if (fix === null || fix === savedFix || !isStorageWritable()) {
       return;
     }
     try {
@@ -83,20 +92,34 @@ export function createPositionStore(services: {
     };
   }
 
+  async function requestPermission(): Promise<void> {
+    await location.requestPermission();
+    state.setState({ permission: null });
+    choices.setState({ hasRequestedPermission: true });
+    watch?.restart();
+    try {
+      await updateDeviceState(appStore, { hasRequestedLocation: true });
+    } catch {
+      // Without the stored flag, the next launch only offers the dialog again.
+    }
+  }
+
+  async function selectFormat(format: CoordinateFormat): Promise<void> {
+    choices.setState({ unsavedFormat: format });
+    if (!isStorageWritable()) {
+      return;
+    }
+    await updateSettings(appStore, { coordinateFormat: format });
+    if (choices.getState().unsavedFormat === format) {
+      choices.setState({ unsavedFormat: null });
+    }
+  }
+
   return {
     state,
     choices,
     startTracking: shareTask(() => runInForeground(lifecycle, startWatch)),
-    async requestPermission() {
-      try {
-        await location.requestPermission();
-      } catch {
-        // Android rejects when it cannot show the dialog, which is a refusal.
-      }
-      state.setState({ permission: null });
-      choices.setState({ hasRequestedPermission: true });
-      watch?.restart();
-    },
-    forgetFix: () => state.setState({ fix: null }),
+    requestPermission,
+    selectFormat,
   };
 }

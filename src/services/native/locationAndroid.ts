@@ -82,8 +82,15 @@ function watch(listener: LocationListener): () => void {
 
 export const androidLocation: Location = {
   async requestPermission() {
-    // Android 12 ignores a request for fine location alone.
-    await PermissionsAndroid.requestMultiple([FINE_LOCATION, COARSE_LOCATION]);
+    try {
+      // Android 12 ignores a request for fine location alone.
+      await PermissionsAndroid.requestMultiple([
+        FINE_LOCATION,
+        COARSE_LOCATION,
+      ]);
+    } catch {
+      // No activity could show the dialog. The next watch reports no permission.
+    }
   },
   renewPermission() {
     // A dialog restarts the watch on Android, so asking unprompted would loop.
