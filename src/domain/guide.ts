@@ -50,11 +50,12 @@ export function getHeadingSlug(heading: string): string {
   return (heading.toLowerCase().match(/[a-z0-9]+/g) ?? []).join('-');
 }
 
-export function findGuide(
-  guides: readonly Guide[],
-  guideId: string,
-): Guide | undefined {
-  return guides.find(guide => guide.id === guideId);
+export function getGuide(guides: readonly Guide[], guideId: string): Guide {
+  const guide = guides.find(({ id }) => id === guideId);
+  if (guide === undefined) {
+    throw new Error(`Unknown guideId "${guideId}"`);
+  }
+  return guide;
 }
 
 /** Returns the guides that `guide` links to, once each, in reading order. */
@@ -64,8 +65,6 @@ export function getRelatedGuides(
 ): Guide[] {
   return [...new Set(getLinkHrefs(guide.body))].flatMap(href => {
     const link = parseGuideLink(href);
-    return link?.type === 'guide'
-      ? (findGuide(guides, link.guideId) ?? [])
-      : [];
+    return link?.type === 'guide' ? getGuide(guides, link.guideId) : [];
   });
 }

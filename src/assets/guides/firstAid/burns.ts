@@ -35,10 +35,10 @@ export const burns: Guide = {
 
 ## Do this now
 
-1. **Cool it under cool running water for 20 minutes,** once you are both safe.
+1. **Cool it under cool running water for 20 minutes,** once it is safe. Brush off any dry chemical first.
 2. **Take off jewellery and clothing** near the burn, unless stuck to it.
 3. **Keep the rest of the body warm** while you cool the burn.
-4. **Lay cling film (plastic wrap) on top,** loosely.
+4. **Lay cling film (plastic wrap) on top,** loosely. Not on the face.
 5. **Get medical advice for any burn on a child.**
 
 ### Chemical burns

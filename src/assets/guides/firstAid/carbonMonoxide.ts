@@ -36,7 +36,7 @@ export const carbonMonoxide: Guide = {
 
 1. **Get everyone out into fresh air.** You cannot see or smell this gas.
 2. **Call once you are outside,** and stay out.
-3. **If someone does not respond,** use the [recovery position](guide:recovery-position) if they are breathing normally, and [CPR](guide:cpr-adult) if not.
+3. **If someone does not respond,** check their breathing. If it is normal, use the [recovery position](guide:recovery-position). If not, start [CPR](guide:cpr-adult).
 
 ### Prevent it
 

@@ -51,11 +51,11 @@ export const cprAdult: Guide = {
 
 ## Do this now
 
-1. **Not breathing, or only gasping? Start CPR.** Look for 10 seconds at most. If unsure, start.
+1. **No response, and not breathing or only gasping? Start CPR.** Check for 10 seconds at most. If unsure, start.
 2. **Lay them on their back** on something firm and flat.
 3. **Put the heel of one hand in the centre of the chest,** with your other hand on top. Lock your arms.
 4. **Push hard and fast:** 5 to 6 cm (2 to 2.4 in) deep, 100 to 120 times a minute. Let the chest come all the way back up.
-5. **After 30 pushes, give 2 breaths.** Tilt the head back, pinch the nose and blow for about 1 second, so the chest rises. Not trained? Just keep pushing.
+5. **After 30 pushes, give 2 breaths.** Tilt the head back, lift the chin and pinch the nose. Blow into the mouth for about 1 second, so the chest rises. Not trained? Just keep pushing.
 6. **Keep going.** Use an [AED](guide:aed) the moment it arrives. With a helper, swap every 2 minutes.
 
 ![Heel of the hand in the centre of the chest. Shoulders over your hands, arms straight.](cpr-adult)

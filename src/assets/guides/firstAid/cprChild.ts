@@ -66,7 +66,7 @@ export const cprChild: Guide = {
 1. **Lay the child on their back** on something firm and flat.
 2. **Put the heel of your hand in the centre of the chest.** Use two hands for a bigger child.
 3. **Push 30 times,** about 5 cm (2 in) deep, which is a third of the chest. Aim for 100 to 120 a minute.
-4. **Give 2 breaths.** Tilt the head back, pinch the nose and blow until the chest rises.
+4. **Give 2 breaths.** Tilt the head back, lift the chin and pinch the nose. Blow into the mouth until the chest rises.
 5. **Repeat 30 pushes and 2 breaths.** Use an [AED](guide:aed) the moment it arrives.
 
 ![Child: the heel of one hand, or two hands, in the centre of the chest.](cpr-child)

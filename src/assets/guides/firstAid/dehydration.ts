@@ -33,7 +33,7 @@ export const dehydration: Guide = {
 ## Do this now
 
 1. **Start if they are thirsty,** irritable or have sunken eyes.
-2. **Measure 1 litre (about 1 US quart)** of [safe water](guide:water-purification).
+2. **Measure 1 litre (34 fl oz)** of [safe water](guide:water-purification).
 3. **Stir in 6 level teaspoons of sugar and half a level teaspoon of salt.**
 4. **Give it after every loose stool,** as in the table. Under 2 years, give a teaspoon every 1 to 2 minutes.
 5. **If they vomit,** wait 10 minutes, then go on more slowly.

@@ -1,6 +1,6 @@
 import type { Guide } from '@/domain/guide';
 
-import { AAP, AHA } from '../issuingBodies';
+import { AAP, AHA, ST_JOHN } from '../issuingBodies';
 
 export const drowning: Guide = {
   id: 'drowning',
@@ -23,7 +23,7 @@ export const drowning: Guide = {
     'lifeguard',
     'not breathing after swimming',
   ],
-  sources: [AHA, AAP],
+  sources: [AHA, AAP, ST_JOHN],
   hasMetronome: true,
   body: `
 > **Call emergency services** at once, or send someone to call while you help.
@@ -32,8 +32,8 @@ export const drowning: Guide = {
 
 1. **Reach or throw.** Hold out a pole, or throw a rope or something that floats.
 2. **Once they are out, check them.** If they do not respond and are not breathing normally, start CPR.
-3. **Give 2 breaths first.** If you were taught to open with more, or the call handler says so, do that.
-4. **Then repeat 30 chest pushes and 2 breaths.** See [adult CPR](guide:cpr-adult) or [child and baby CPR](guide:cpr-child).
+3. **Give 2 breaths first.** UK guidance opens with 5. If you learned that, or the call handler says so, give 5.
+4. **Then repeat 30 chest pushes and 2 breaths.** Push in the centre of the chest, 100 to 120 times a minute. See [adult CPR](guide:cpr-adult) or [child and baby CPR](guide:cpr-child).
 5. **Start CPR before you set up an** [AED](guide:aed), then use it.
 6. **Anyone who needed breaths or CPR must go to hospital,** even if they seem well.
 

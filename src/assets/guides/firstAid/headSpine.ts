@@ -32,7 +32,7 @@ export const headSpine: Guide = {
   ],
   sources: [CDC, FEMA, AHA, RED_CROSS],
   body: `
-> **Call emergency services** if they were knocked out, even briefly, may have hurt their neck or back, take blood thinners, or show any [danger sign](#danger-signs).
+> **Call emergency services** if they were knocked out, even briefly, are drowsy or confused, may have hurt their neck or back, take blood thinners, or show any other [danger sign](#danger-signs).
 
 ## Do this now
 

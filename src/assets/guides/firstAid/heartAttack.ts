@@ -32,7 +32,7 @@ export const heartAttack: Guide = {
 ## Do this now
 
 1. **Call first,** then keep them at rest.
-2. **An alert adult may chew 162 to 325 mg of aspirin.** Skip it if they are allergic, have been told not to take it, or the pain comes from an injury.
+2. **An alert adult with chest pain may chew 162 to 325 mg of aspirin.** Skip it if they are allergic, have been told not to take it, or the pain comes from an injury.
 3. **Help them take their own nitroglycerin,** if it is prescribed for them.
 4. **If they collapse** and are not breathing normally, start [CPR](guide:cpr-adult) and use an [AED](guide:aed).
 

@@ -23,7 +23,7 @@ export const hypothermia: Guide = {
   ],
   sources: [NHS, WMS, RED_CROSS],
   body: `
-> **Call emergency services** if a cold person is shivering, pale and slurring, or below 35°C (95°F). A baby may be cold, limp and not feeding.
+> **Call emergency services** if a cold person is shivering and pale, slurs their words, or is below 35°C (95°F). A baby may be cold, limp and not feeding.
 
 ## Do this now
 
@@ -31,7 +31,7 @@ export const hypothermia: Guide = {
 2. **Take off wet clothes.**
 3. **Wrap them up, head included,** with a thick layer between them and the ground.
 4. **Give a warm, sweet drink,** but only if they are fully awake.
-5. **If they do not respond,** look for signs of life for a full minute. If there are none, start [CPR](guide:cpr-adult).
+5. **If they do not respond,** look for breathing or other signs of life for a full minute. If there are none, start [CPR](guide:cpr-adult).
 
 > **If the shivering stops while they are still cold, they are getting worse.** This happens at about 32°C (90°F).
 

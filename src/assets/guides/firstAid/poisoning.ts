@@ -45,7 +45,7 @@ export const poisoning: Guide = {
 3. **In an eye?** Rinse it for 20 minutes.
 4. **Swallowed?** Call for advice before you give anything.
 5. **Have the facts ready:** what it was, how much, and their age and weight.
-6. **If they stop responding,** use the [recovery position](guide:recovery-position) if they are breathing normally, and [CPR](guide:cpr-adult) if not.
+6. **If they stop responding,** check their breathing. If it is normal, use the [recovery position](guide:recovery-position). If not, start [CPR](guide:cpr-adult).
 
 > **A swallowed button battery** needs the emergency department at once.
 

@@ -33,7 +33,7 @@ export const recoveryPosition: Guide = {
 5. **Tilt the head back and lift the chin.**
 6. **Watch their breathing** the whole time.
 
-![Hand under the cheek, chin lifted, top knee bent so that they cannot roll.](recovery-position)
+![The hand goes under the cheek, and the bent knee stops them rolling further.](recovery-position)
 
 ### Baby under 1 year
 

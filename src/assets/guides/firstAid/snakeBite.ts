@@ -7,7 +7,7 @@ export const snakeBite: Guide = {
   group: 'firstAid',
   title: 'Snake bite',
   summary: 'Keep still and call at once',
-  icon: 'eyedrop-outline',
+  icon: 'warning-outline',
   keywords: [
     'snakebite',
     'bitten by snake',

@@ -36,7 +36,7 @@ export const stroke: Guide = {
 3. **Speech:** ask them to talk. Is it slurred or muddled?
 4. **Time to call.** One sign is enough.
 5. **Note when it began,** and tell the crew.
-6. **Stay with them.** If they stop responding, use the [recovery position](guide:recovery-position) if they are breathing normally, and [CPR](guide:cpr-adult) if not.
+6. **Stay with them.** If they stop responding, check their breathing. If it is normal, use the [recovery position](guide:recovery-position). If not, start [CPR](guide:cpr-adult).
 
 > **In a child, these checks can miss a stroke.** If you are worried, call.
 

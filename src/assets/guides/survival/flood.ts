@@ -6,7 +6,7 @@ export const flood: Guide = {
   id: 'flood',
   group: 'survival',
   title: 'Flood',
-  summary: 'Get high and stay out of the water',
+  summary: 'Leave early, stay out of the water',
   icon: 'rainy-outline',
   keywords: [
     'flooding',

@@ -54,7 +54,9 @@ export const waterPurification: Guide = {
 | 5 to 6% | 2 drops | 8 drops |
 | 8.25% | 2 drops | 6 drops |
 
-For 5 US gallons (19 L), use 40 drops of 5 to 6% bleach. These doses are too small for weaker bleach, so boil the water if that is all you have.
+- For any other strength from 5 to 9%, use the first row.
+- For 19 L (5 US gallons), use 40 drops.
+- Bleach weaker than 5% needs a different dose. Boil the water instead.
 
 ## Filters and tablets
 

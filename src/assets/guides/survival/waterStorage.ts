@@ -37,7 +37,7 @@ Store **3.8 L (1 US gallon) for each person, for each day.** Cover 3 days at the
 | --- | --- | --- |
 | 1 | 11.4 L (3 gal) | 53 L (14 gal) |
 | 2 | 23 L (6 gal) | 106 L (28 gal) |
-| 4 | 46 L (12 gal) | 212 L (56 gal) |
+| 4 | 46 L (12 gal) | 213 L (56 gal) |
 
 Add more for pregnancy, illness and pets. Great heat can double what you need.
 
