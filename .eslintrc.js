@@ -79,6 +79,7 @@ module.exports = {
   settings: { 'import/resolver': { typescript: true } },
   rules: {
     curly: 'error',
+    'react/react-in-jsx-scope': 'off',
     // `void` marks a promise whose callee handles its own rejection.
     'no-void': ['error', { allowAsStatement: true }],
   },

@@ -15,6 +15,7 @@ const untranspiledPackages = [
 
 module.exports = {
   preset: '@react-native/jest-preset',
+  testEnvironment: '<rootDir>/test/environment.js',
   resolver: 'react-native-worklets/jest/resolver',
   roots: [
     '<rootDir>/src',

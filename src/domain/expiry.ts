@@ -1,5 +1,5 @@
 import { countDaysBetween } from './isoDate';
-import type { ExpiryStatus, IsoDate, ItemDraft } from './model';
+import type { ExpiryStatus, IsoDate, ItemDraft, StockStatus } from './model';
 
 /** An item is usable through its `expiryDate`. */
 export function isExpired(
@@ -22,4 +22,8 @@ export function getExpiryStatus(
   return countDaysBetween(today, item.expiryDate) <= item.reminderDays
     ? 'soon'
     : 'ok';
+}
+
+export function getStockStatus(item: ItemDraft, today: IsoDate): StockStatus {
+  return item.quantity === 0 ? 'usedUp' : getExpiryStatus(item, today);
 }

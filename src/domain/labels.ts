@@ -1,4 +1,4 @@
-import type { Category, ExpiryStatus, MemberType } from './model';
+import type { Category, MemberType, StockStatus } from './model';
 
 export const CATEGORY_LABELS: Record<Category, string> = {
   food: 'Food',
@@ -15,8 +15,9 @@ export const MEMBER_TYPE_LABELS: Record<MemberType, string> = {
   toddler: 'Toddler',
 };
 
-export const EXPIRY_STATUS_LABELS: Record<ExpiryStatus, string> = {
+export const STOCK_STATUS_LABELS: Record<StockStatus, string> = {
   ok: 'OK',
   soon: 'Soon',
   expired: 'Expired',
+  usedUp: 'Used up',
 };

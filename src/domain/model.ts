@@ -56,6 +56,9 @@ export interface Item extends ItemDraft {
 
 export type ExpiryStatus = 'ok' | 'soon' | 'expired';
 
+/** What an item's badge shows. */
+export type StockStatus = ExpiryStatus | 'usedUp';
+
 export interface LocationFix {
   latitude: number;
   longitude: number;
