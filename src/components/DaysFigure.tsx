@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native';
+
+import { formatDays, formatTenths } from '@/domain/formatting';
+import { spacing } from '@/theme';
+
+import { AppText } from './AppText';
+
+/** `9,999.9` is the longest figure that fits a 320 pt screen at display size. */
+const MAX_DISPLAY_LENGTH = 7;
+
+/** The headline figure. A null `dayCount` means that there is no estimate. */
+export function DaysFigure({ dayCount }: { dayCount: number | null }) {
+  if (dayCount === null) {
+    return (
+      <AppText variant="display" color="textMuted" aria-label="No estimate">
+        —
+      </AppText>
+    );
+  }
+  const figure = formatTenths(dayCount);
+  return (
+    <View
+      accessible
+      aria-label={`Supplies last ${formatDays(dayCount)}`}
+      style={styles.row}
+    >
+      <AppText
+        variant={figure.length > MAX_DISPLAY_LENGTH ? 'figureLarge' : 'display'}
+        color="primary"
+      >
+        {figure}
+      </AppText>
+      <AppText variant="subheading">days</AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
+});
