@@ -1,4 +1,5 @@
 import { spawnSync } from 'node:child_process';
+import { stripVTControlCharacters } from 'node:util';
 
 import { PROJECT_ROOT } from '../projectFiles';
 
@@ -16,7 +17,9 @@ export function runCommand(executable: string, args: string[]): string {
     throw error;
   }
   if (status !== 0) {
-    const output = (stderr || stdout).slice(-REPORTED_OUTPUT_LENGTH);
+    const output = stripVTControlCharacters(stderr || stdout).slice(
+      -REPORTED_OUTPUT_LENGTH,
+    );
     throw new Error(
       `${executable} ${args.join(' ')} exited with status ${status}\n${output}`,
     );
