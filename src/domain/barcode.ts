@@ -1,14 +1,13 @@
-import { memoize } from './memoize';
 import type { ItemDraft } from './model';
 
 /** EAN-8 or UPC-E, UPC-A, EAN-13. */
 const RETAIL_CODE_PATTERN = /^(?:\d{8}|\d{12,13})$/;
 /** Labels print the digits in groups, and users type them that way. */
-const GROUP_SEPARATOR_PATTERN = /[\s-]/g;
+const GROUP_SEPARATOR_PATTERN = /[\s-]+(?=\d)/g;
 
 /** Returns the digits of an EAN or UPC code, or null for any other `barcode`. */
 function parseRetailDigits(barcode: string): string | null {
-  const digits = barcode.replace(GROUP_SEPARATOR_PATTERN, '');
+  const digits = barcode.trim().replace(GROUP_SEPARATOR_PATTERN, '');
   return RETAIL_CODE_PATTERN.test(digits) ? digits : null;
 }
 
@@ -44,14 +43,14 @@ export function expandUpcE(digits: string): string | null {
 }
 
 /** The UPC-E, UPC-A and EAN-13 forms of one product share a key: the EAN-13. */
-const toProductKey = memoize((barcode: string): string => {
+function toProductKey(barcode: string): string {
   const digits = parseRetailDigits(barcode);
   if (digits === null) {
     return barcode.trim();
   }
   const longForm = expandUpcE(digits) ?? digits;
   return longForm.length === 12 ? `0${longForm}` : longForm;
-});
+}
 
 /** Returns the items that carry any form of `barcode`, in the order of `items`. */
 export function findItemsByBarcode<Entry extends Pick<ItemDraft, 'barcode'>>(
@@ -62,8 +61,12 @@ export function findItemsByBarcode<Entry extends Pick<ItemDraft, 'barcode'>>(
   if (productKey === '') {
     return [];
   }
+  // Every form ends in the same character, so most items need no key.
+  const lastCharacter = productKey.slice(-1);
   return items.filter(
-    item => item.barcode !== null && toProductKey(item.barcode) === productKey,
+    item =>
+      item.barcode?.trimEnd().endsWith(lastCharacter) &&
+      toProductKey(item.barcode) === productKey,
   );
 }
 
