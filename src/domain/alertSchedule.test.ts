@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { createItem } from '../../test/factories';
+import { installTimeZone, TIME_ZONES } from '../../test/timeZone';
 import {
   buildAlertSchedule,
   findItemsByAlertId,
@@ -158,6 +159,64 @@ describe('buildAlertSchedule', () => {
     );
   });
 });
+
+describe.each(TIME_ZONES)('in %s', timeZone => {
+  installTimeZone(timeZone);
+
+  it.each([
+    ['00:30', ['expiry-2027-03-10']],
+    ['23:30', []],
+  ])('at %s, takes today from the local calendar', (time, expectedIds) => {
+    const item = createItem({ expiryDate: '2027-03-10' });
+
+    expect(getAlertIds([item], new Date(`2027-03-10T${time}`))).toEqual(
+      expectedIds,
+    );
+  });
+});
+
+describe.each([
+  [
+    'America/Los_Angeles',
+    '2027-03-14',
+    '2027-03-13T17:00:00.000Z',
+    '2027-03-14T16:00:00.000Z',
+  ],
+  [
+    'America/Los_Angeles',
+    '2027-11-07',
+    '2027-11-06T16:00:00.000Z',
+    '2027-11-07T17:00:00.000Z',
+  ],
+  [
+    'Pacific/Auckland',
+    '2027-04-04',
+    '2027-04-02T20:00:00.000Z',
+    '2027-04-03T21:00:00.000Z',
+  ],
+  // Here the change removes midnight itself.
+  [
+    'America/Santiago',
+    '2027-09-05',
+    '2027-09-04T13:00:00.000Z',
+    '2027-09-05T12:00:00.000Z',
+  ],
+])(
+  'across the daylight-saving change in %s on %s',
+  (timeZone, expiryDate, ...expectedInstants) => {
+    installTimeZone(timeZone);
+
+    it('keeps both alerts at 09:00 local time', () => {
+      const item = createItem({ expiryDate, reminderDays: 1 });
+
+      const alerts = buildAlertSchedule([item], NOON);
+
+      expect(
+        alerts.map(alert => new Date(alert.timestamp).toISOString()),
+      ).toEqual(expectedInstants);
+    });
+  },
+);
 
 describe('findItemsByAlertId', () => {
   const items = [
