@@ -114,3 +114,16 @@ export const AMBIGUOUS_CSV = [
   'Lentils,2,01/02/2030,Middle',
   'Honey,some,,Top',
 ].join('\n');
+
+/** One row for most of the things that the preview has to point out. */
+export const UNTIDY_CSV = [
+  'Garage shelves,,,,,,',
+  'Item,Category,Qty,Unit,Use by,Barcode,Price',
+  'Chopped tomatoes,Food,12 cans,,Aug 2029,5.00011E+12,0.80',
+  'Spring water,Water,15,gal,48013,,4.00',
+  'Freeze-dried beef stroganoff with noodles and mushroom sauce,Food,6,pouches,25/12/45,36000291452,9.50',
+  'Soap,Hygiene,8,bars,,,1.20',
+  'Honey,Food,some,jars,31/02/2030,,',
+  '"Batteries,Fuel,24,pcs,,,',
+  'Total,,65,,,,15.50',
+].join('\n');

@@ -6,8 +6,8 @@ import {
 } from './csv/categoryQuestions';
 import { truncateCell } from './csv/cellText';
 import {
+  findMissingFields,
   getHeadingQualifier,
-  REQUIRED_FIELDS,
   suggestMapping,
 } from './csv/columns';
 import { inferConventions, type FileConventions } from './csv/conventions';
@@ -107,9 +107,7 @@ export async function interpretCsvTable(
   const { onProgress } = options;
   const headings = table.columns.map(column => column.heading);
   const mapping = options.mapping ?? suggestMapping(headings);
-  const missingFields = REQUIRED_FIELDS.filter(
-    field => !mapping.includes(field),
-  );
+  const missingFields = findMissingFields(mapping);
   if (missingFields.length > 0) {
     return {
       mapping,

@@ -17,7 +17,7 @@ export const FIELD_HEADINGS: Record<CsvField, string> = {
 };
 
 export const CSV_FIELDS = Object.keys(FIELD_HEADINGS) as CsvField[];
-export const REQUIRED_FIELDS: readonly CsvField[] = ['name', 'quantity'];
+const REQUIRED_FIELDS: readonly CsvField[] = ['name', 'quantity'];
 
 const addPerUnitSuffixes = (nouns: string): string =>
   [' per unit', ' unit', ' each', ' per item', '']
@@ -89,6 +89,10 @@ export function suggestMapping(headings: readonly string[]): ColumnMapping {
     }
   }
   return mapping;
+}
+
+export function findMissingFields(mapping: ColumnMapping): CsvField[] {
+  return REQUIRED_FIELDS.filter(field => !mapping.includes(field));
 }
 
 /** Moves `field` to `columnIndex`. Only notes can come from several columns. */
