@@ -2,9 +2,9 @@ import type { Guide } from './guide';
 import { memoize } from './memoize';
 import { splitQuery } from './searchText';
 
-const GRAMMAR_WORDS = `a about am an and are be been being by can cannot cant
-  could did do does doesnt dont for from get getting got had has have having he
-  help her hes him his how i if im in is isnt it its ive just me my need no not
+const GRAMMAR_WORDS = `a about after am an and are be been being by can cannot
+  cant could did do does doesnt dont for from get getting got had has have having
+  he help her hes him his how i if im in is isnt it its ive just me my need no not
   of on or our please she shes should so some that the their them there they
   think this to too treat up very was we were what when where who why will with
   wont you your`;

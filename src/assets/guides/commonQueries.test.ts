@@ -4,16 +4,16 @@ import { guides } from '.';
 
 const QUERIES_BY_GUIDE_ID: Record<string, string> = {
   'cpr-adult':
-    "cpr|not breathing|my dad is not breathing|he isn't breathing|heart stopped|no pulse|unconscious|collapsed|cardiac arrest|narcan",
+    "cpr|not breathing|my dad is not breathing|he isn't breathing|heart stopped|heart not beating|not breathing after a fall|no pulse|unconscious|collapsed|cardiac arrest|narcan",
   'cpr-child':
     'baby not breathing|my child stopped breathing|cpr baby|infant cpr|cpr for a child|pediatric|paediatric',
   aed: 'aed|defib|defibrillator',
   choking:
-    "choking|my baby is choking|heimlich|can't breathe|food stuck in throat",
+    "choking|my baby is choking|heimlich|choked on water|can't breathe|food stuck in throat",
   bleeding:
     'cut|deep cut|bleeding|child bleeding|tourniquet|hemorrhage|haemorrhage|gunshot|stabbed',
   burns:
-    'burn|scald|burnt my hand|burned hand|child burn|how to treat a burn|electric shock',
+    'burn|scald|boiling water on leg|clothes on fire|burnt my hand|burned hand|child burn|how to treat a burn|electric shock',
   shock: 'shock|clammy',
   anaphylaxis: 'allergic reaction|epipen|bee sting|anaphylactic shock',
   stroke: 'stroke|face drooping|slurred speech',

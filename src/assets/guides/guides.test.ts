@@ -109,7 +109,7 @@ describe.each(firstAidGuides)('first-aid guide $id', guide => {
 describe('figures and warnings that must survive an edit', () => {
   it.each([
     ['cpr-adult', '5 to 6 cm (2 to 2.4 in) deep, 100 to 120 times a minute'],
-    ['cpr-adult', 'After 30 pushes, give 2 breaths'],
+    ['cpr-adult', '2 breaths after every 30 pushes'],
     ['cpr-child', "Do not push on a baby's chest with two fingers"],
     ['choking', 'Do not give abdominal thrusts to a baby'],
     ['bleeding', '5 to 7.5 cm (2 to 3 in) above the wound'],

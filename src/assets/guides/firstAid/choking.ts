@@ -11,6 +11,8 @@ export const choking: Guide = {
   keywords: [
     'choke',
     'choked',
+    'choked on water',
+    'blue lips',
     "can't breathe",
     'cannot breathe',
     "can't cough",

@@ -16,6 +16,8 @@ export const cprAdult: Guide = {
     "isn't breathing",
     'cardiac arrest',
     'heart stopped',
+    'heart not beating',
+    'blue lips',
     'no pulse',
     'no heartbeat',
     'collapsed',
@@ -45,7 +47,7 @@ export const cprAdult: Guide = {
   sources: [AHA, RED_CROSS, RESUSCITATION_COUNCIL],
   hasMetronome: true,
   body: `
-> **Call emergency services** as soon as someone does not respond. Use the speaker, and send for an AED.
+> **Call emergency services** on speaker if they do not respond. Send for an AED.
 
 [Child or baby? Go to their CPR](guide:cpr-child)
 
@@ -55,8 +57,9 @@ export const cprAdult: Guide = {
 2. **Lay them on their back** on something firm and flat.
 3. **Put the heel of one hand in the centre of the chest,** with your other hand on top. Lock your arms.
 4. **Push hard and fast:** 5 to 6 cm (2 to 2.4 in) deep, 100 to 120 times a minute. Let the chest come all the way back up.
-5. **After 30 pushes, give 2 breaths.** Tilt the head back, lift the chin and pinch the nose. Blow into the mouth for about 1 second, so the chest rises. Not trained? Just keep pushing.
-6. **Keep going.** Use an [AED](guide:aed) the moment it arrives. With a helper, swap every 2 minutes.
+5. **Not trained? Just keep pushing.**
+6. **If you can, give 2 breaths after every 30 pushes.** Tilt the head back, lift the chin and pinch the nose. Blow into the mouth for about 1 second, so the chest rises.
+7. **Keep going.** Use an [AED](guide:aed) the moment it arrives. With a helper, swap every 2 minutes.
 
 ![Heel of the hand in the centre of the chest. Shoulders over your hands, arms straight.](cpr-adult)
 

@@ -55,7 +55,7 @@ export const cprChild: Guide = {
   sources: [AHA, AAP, RESUSCITATION_COUNCIL],
   hasMetronome: true,
   body: `
-> **Call emergency services** at once, on speaker, if a child does not respond and is not breathing normally. Do what they tell you.
+> **Call emergency services** on speaker if a child does not respond and is not breathing normally.
 
 [Baby under 1? Go to baby steps](#baby-under-1-year)
 
@@ -81,10 +81,11 @@ export const cprChild: Guide = {
 
 ![Baby: both thumbs in the centre of the chest, hands around the body.](cpr-infant)
 
-### If you were taught differently
+### Good to know
 
 - UK guidance opens with 5 breaths before the first pushes. If you learned that, or the call handler says so, do it.
 - Two trained rescuers give 15 pushes to 2 breaths.
+- The call handler will guide you. Do what they say.
 - From puberty, use [CPR for adults](guide:cpr-adult).
 
 ## Do not

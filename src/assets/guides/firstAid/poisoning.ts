@@ -33,6 +33,7 @@ export const poisoning: Guide = {
     'berries',
     'toxic',
     'inhaled',
+    'smoke inhalation',
   ],
   sources: [OREGON_POISON_CENTER],
   body: `

@@ -21,6 +21,7 @@ export const woundCare: Guide = {
     'splinter',
     'animal bite',
     'dog bite',
+    'dog attack',
     'cat bite',
     'bitten by dog',
     'infection',

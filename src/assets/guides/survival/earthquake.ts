@@ -19,6 +19,7 @@ export const earthquake: Guide = {
     'trapped',
     'building collapse',
     'gas leak',
+    'smell of gas',
   ],
   sources: [FEMA, CDC],
   body: `

@@ -49,7 +49,7 @@ export const waterPurification: Guide = {
 3. **Stir, and wait 30 minutes.**
 4. **Smell it.** If there is no faint smell of chlorine, add the same dose again and wait 15 minutes more.
 
-| Bleach strength | 1 litre or quart | 1 US gallon (3.8 L) |
+| Bleach strength | In 1 litre or US quart | In 1 US gallon (3.8 L) |
 | --- | --- | --- |
 | 5 to 6% | 2 drops | 8 drops |
 | 8.25% | 2 drops | 6 drops |

@@ -21,7 +21,6 @@ export function GuideSearchResults({
   }
   return (
     <>
-      <UrgentShortcuts />
       <EmptyState
         icon="search-outline"
         title="No guide found"
@@ -29,6 +28,7 @@ export function GuideSearchResults({
       >
         <Button label="Show all guides" variant="secondary" onPress={onClear} />
       </EmptyState>
+      <UrgentShortcuts />
     </>
   );
 }

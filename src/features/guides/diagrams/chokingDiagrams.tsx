@@ -106,6 +106,7 @@ export function InfantBackBlowsDiagram() {
           ['M26 22L40 108', 28],
           ['M40 108L166 152', 23],
           ['M166 152L180 153', 20],
+          ['M180 159L190 161', 9],
         ]}
       />
       <Figure

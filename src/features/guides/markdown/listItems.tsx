@@ -1,9 +1,16 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
-import { colors, COMPACT_MAX_FONT_SCALE, radius, spacing } from '@/theme';
+import {
+  colors,
+  COMPACT_MAX_FONT_SCALE,
+  getMaxFontScale,
+  radius,
+  spacing,
+  typography,
+} from '@/theme';
 
 const MARKER_SIZE = 26;
 
@@ -12,9 +19,13 @@ function ListItem({
   testID,
   children,
 }: PropsWithChildren<{ marker: ReactNode; testID?: string }>) {
+  // As tall as the first line of text, so that the marker stays centred on it.
+  const { fontScale } = useWindowDimensions();
+  const height =
+    typography.guide.lineHeight * Math.min(fontScale, getMaxFontScale('guide'));
   return (
     <View testID={testID} style={styles.item}>
-      <View style={styles.marker}>{marker}</View>
+      <View style={[styles.marker, { height }]}>{marker}</View>
       <View style={styles.text}>{children}</View>
     </View>
   );

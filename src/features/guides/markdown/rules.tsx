@@ -13,6 +13,10 @@ import { Callout, DiagramCard, Table, TableCell, TableRow } from './blocks';
 import { BlockLink, Heading, InlineLink } from './links';
 import { Bullet, Prohibition, Step } from './listItems';
 
+/** Becomes a no-break space, so that a figure stays on the line of its unit. */
+const SPACE_BEFORE_UNIT_PATTERN =
+  /(\d) (?=(?:cm|in|m|ft|kg|lb|mg|mL|L|gal|fl oz)\b)/g;
+
 function getText(node: ASTNode): string {
   return node.type === 'text'
     ? node.content
@@ -117,7 +121,7 @@ export const MARKDOWN_RULES: RenderRules = {
       {children}
     </Text>
   ),
-  text: node => node.content,
+  text: node => node.content.replace(SPACE_BEFORE_UNIT_PATTERN, '$1\u00a0'),
 };
 
 const styles = StyleSheet.create({
