@@ -158,7 +158,11 @@ export function createFakeFileSystem(): FakeFileSystem {
     },
     async readBytes(path, maxByteCount) {
       checkOperation('readBytes', path);
-      return readFile(path).slice(0, maxByteCount);
+      const bytes = readFile(path);
+      if (maxByteCount !== undefined && bytes.length === 0) {
+        throw new Error(`Android cannot read part of the empty file '${path}'`);
+      }
+      return bytes.slice(0, maxByteCount);
     },
     async writeText(path, text) {
       writeFile('writeText', path, strToU8(text));

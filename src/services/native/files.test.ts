@@ -1,4 +1,3 @@
-import * as nativeFs from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
 
 import { createNativeFileSystem } from './files';
@@ -18,7 +17,7 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
   writeFile: jest.fn(),
 }));
 
-const library = jest.mocked(nativeFs);
+const library = jest.requireMock('@dr.pogodin/react-native-fs');
 
 beforeEach(() => {
   jest.resetAllMocks();

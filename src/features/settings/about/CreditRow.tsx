@@ -31,15 +31,18 @@ function CreditSheet({ credit, onClose }: { credit: Credit; onClose(): void }) {
 
 export function CreditRow({ credit }: { credit: Credit }) {
   const overlays = useOverlays();
+
+  function openSheet(): void {
+    void overlays.open(close => (
+      <CreditSheet credit={credit} onClose={() => close(null)} />
+    ));
+  }
+
   return (
     <ListRow
       title={credit.title}
       subtitle={credit.summary}
-      onPress={() =>
-        overlays.open(close => (
-          <CreditSheet credit={credit} onClose={() => close(null)} />
-        ))
-      }
+      onPress={openSheet}
     />
   );
 }
