@@ -4,7 +4,11 @@ import {
   createSquad,
   createWaterItem,
 } from '../../test/factories';
-import { buildOutlook, findFirstDayBelowTarget } from './forecastOutlook';
+import {
+  buildOutlook,
+  findFirstDayBelowTarget,
+  listItemsMissingData,
+} from './forecastOutlook';
 import type { Item } from './model';
 
 const TODAY = '2027-01-11';
@@ -135,5 +139,25 @@ describe('findFirstDayBelowTarget', () => {
 
   it('returns null when no day is below the target', () => {
     expect(findFirstDayBelowTarget([20, 14], 14)).toBeNull();
+  });
+});
+
+describe('listItemsMissingData', () => {
+  it('lists food without calories and water without volume', () => {
+    const stew = createFoodItem({ kcalPerUnit: null });
+    const barrel = createWaterItem({ litresPerUnit: null });
+
+    expect(
+      listItemsMissingData([stew, createFoodItem(), barrel], TODAY),
+    ).toEqual([stew, barrel]);
+  });
+
+  it('omits expired and used-up items', () => {
+    const items = [
+      createFoodItem({ kcalPerUnit: null, expiryDate: '2027-01-10' }),
+      createFoodItem({ kcalPerUnit: null, quantity: 0 }),
+    ];
+
+    expect(listItemsMissingData(items, TODAY)).toEqual([]);
   });
 });

@@ -1,9 +1,11 @@
 import { calculateDailyNeed } from './dailyNeed';
+import { isExpired } from './expiry';
 import { consumeStock, listUnusedItems, type UnusedItem } from './forecast';
 import { collectStock, type Stock, type Supply } from './forecastStock';
 import { addMonthsToDate, countDaysBetween } from './isoDate';
 import type { IsoDate, Item, SquadMember } from './model';
 import { floorToTenth } from './rounding';
+import { isMissingSupplyData } from './survivalEstimate';
 
 export const FORECAST_MONTH_COUNT = 12;
 
@@ -89,4 +91,15 @@ export function findFirstDayBelowTarget(
 ): number | null {
   const dayIndex = timeline.findIndex(dayCount => dayCount < targetDays);
   return dayIndex < 0 ? null : dayIndex;
+}
+
+/** Returns the items that would count if they had calorie or volume data. */
+export function listItemsMissingData(
+  items: readonly Item[],
+  today: IsoDate,
+): Item[] {
+  return items.filter(
+    item =>
+      isMissingSupplyData(item) && item.quantity > 0 && !isExpired(item, today),
+  );
 }

@@ -70,6 +70,15 @@ describe('listRestocks', () => {
     ]);
   });
 
+  it('orders items of one expiry date by name', () => {
+    const items = [
+      createItem({ name: 'Saline', expiryDate: TODAY }),
+      createItem({ name: 'Éosine', expiryDate: TODAY }),
+    ];
+
+    expect(listReasons(items)).toEqual(['Éosine: soon', 'Saline: soon']);
+  });
+
   it('omits items in stock that are undated or outside their reminder period', () => {
     const items = [
       createItem(),

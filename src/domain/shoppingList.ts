@@ -1,4 +1,4 @@
-import { getExpiryStatus } from './expiry';
+import { getStockStatus } from './expiry';
 import type { Supply } from './forecastStock';
 import type { IsoDate, Item, ItemDraft } from './model';
 import { ceilToTenth, removeFloatError } from './rounding';
@@ -8,6 +8,9 @@ import type { SupplyTotals } from './survivalEstimate';
 export const BOTTLE_LITRES = 1.5;
 /** Dry white rice, USDA entry 20044. */
 export const RICE_KCAL_PER_KG = 3650;
+
+/** A sort key above every IsoDate. */
+const AFTER_ALL_DATES = '~';
 
 /** A shortfall as a product that shops sell. */
 export interface Purchase {
@@ -59,35 +62,34 @@ export function listPurchases(shortfall: SupplyTotals): Purchase[] {
   return [water, food].filter(purchase => purchase.missingAmount > 0);
 }
 
-/** Lists expired and soon-expiring items by date, then used-up items by name. */
+function getRestock(item: Item, today: IsoDate): Restock | null {
+  const reason = getStockStatus(item, today);
+  if (reason === 'usedUp') {
+    return { reason, item };
+  }
+  const { expiryDate } = item;
+  return reason === 'ok' || expiryDate === null
+    ? null
+    : { reason, item, expiryDate };
+}
+
+/** Lists expired and soon-expiring items by date, then used-up items. Ties go by name. */
 export function listRestocks(
   items: readonly Item[],
   today: IsoDate,
 ): Restock[] {
-  const dated: Extract<Restock, { expiryDate: IsoDate }>[] = [];
-  const usedUp: Restock[] = [];
-
+  const entries: { restock: Restock; sortKey: string }[] = [];
   for (const item of items) {
-    if (item.quantity === 0) {
-      usedUp.push({ reason: 'usedUp', item });
-    } else if (item.expiryDate !== null) {
-      const status = getExpiryStatus(item, today);
-      if (status !== 'ok') {
-        dated.push({ reason: status, item, expiryDate: item.expiryDate });
-      }
+    const restock = getRestock(item, today);
+    if (restock !== null) {
+      const dateKey =
+        restock.reason === 'usedUp' ? AFTER_ALL_DATES : restock.expiryDate;
+      entries.push({ restock, sortKey: dateKey + normalizeText(item.name) });
     }
   }
-
-  dated.sort((first, second) =>
-    compareText(first.expiryDate, second.expiryDate),
-  );
-  usedUp.sort((first, second) =>
-    compareText(
-      normalizeText(first.item.name),
-      normalizeText(second.item.name),
-    ),
-  );
-  return [...dated, ...usedUp];
+  return entries
+    .sort((first, second) => compareText(first.sortKey, second.sortKey))
+    .map(entry => entry.restock);
 }
 
 export function countEntries(list: ShoppingList): number {

@@ -19,7 +19,7 @@ describe('describeRestock', () => {
       ),
     ).toEqual({
       title: 'Canned tuna, 12 cans',
-      detail: 'Expires in 9 days',
+      subtitle: 'Expires in 9 days',
     });
   });
 });

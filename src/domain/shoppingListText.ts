@@ -20,7 +20,7 @@ const MAX_SHARED_RESTOCK_COUNT = 500;
 
 export interface EntryText {
   title: string;
-  detail: string;
+  subtitle: string;
 }
 
 export function describePurchase(
@@ -32,11 +32,11 @@ export function describePurchase(
   return supply === 'water'
     ? {
         title: `${formatLitres(missingAmount)} of water`,
-        detail: `${goal} · ${quantity} of ${formatLitres(BOTTLE_LITRES)}`,
+        subtitle: `${goal} · ${quantity} of ${formatLitres(BOTTLE_LITRES)}`,
       }
     : {
         title: `${formatKcal(missingAmount)} of food`,
-        detail: `${goal} · ${quantity} of dry rice`,
+        subtitle: `${goal} · ${quantity} of dry rice`,
       };
 }
 
@@ -46,11 +46,11 @@ function describeRestockWith(
 ): EntryText {
   const { name, quantity, unit } = restock.item;
   if (restock.reason === 'usedUp') {
-    return { title: name, detail: 'Used up' };
+    return { title: name, subtitle: 'Used up' };
   }
   return {
     title: `${name}, ${formatQuantity(quantity, unit)}`,
-    detail:
+    subtitle:
       restock.reason === 'expired'
         ? `Expired ${formatDate(restock.expiryDate)}`
         : `Expires ${formatExpiry(restock.expiryDate)}`,
@@ -61,8 +61,8 @@ export function describeRestock(restock: Restock, today: IsoDate): EntryText {
   return describeRestockWith(restock, date => formatDaysUntil(date, today));
 }
 
-function formatLine({ title, detail }: EntryText): string {
-  return `- ${title} (${detail})`;
+function formatLine({ title, subtitle }: EntryText): string {
+  return `- ${title} (${subtitle})`;
 }
 
 /** Uses absolute dates, because the text can be read on a later day. */
