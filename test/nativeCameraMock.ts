@@ -19,9 +19,10 @@ export function emitSessionEvent(event: SessionEvent): void {
   listeners.get(event)?.();
 }
 
-export const backCamera = { position: 'back', hasTorch: true };
+export const backCamera = { hasTorch: true };
 
 export const controller = {
+  device: backCamera,
   setTorchMode: jest.fn(async (_mode: 'on' | 'off') => {}),
   addSubjectAreaChangedListener: createSubscription,
 };
@@ -40,12 +41,15 @@ export const session = {
 export const objectOutput = { setOnObjectsScannedCallback: jest.fn() };
 export const photoOutput = { capturePhoto: jest.fn() };
 
+export const getDefaultCamera = jest.fn();
+
 export const cameraFactory = {
   cameraPermissionStatus: 'authorized',
   requestCameraPermission: jest.fn(),
   createCameraSession: async () => session,
   createDeviceFactory: async () => ({
-    cameraDevices: [{ position: 'front', hasTorch: true }, backCamera],
+    cameraDevices: [backCamera],
+    getDefaultCamera,
     addOnCameraDevicesChangedListener: createSubscription,
   }),
   createOrientationManager: () => ({

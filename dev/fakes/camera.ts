@@ -67,8 +67,9 @@ export function createFakeCamera(files: FakeFileSystem): FakeCamera {
       }));
       return state.getState().permission;
     },
-    hasCamera: () => state.getState().hasCamera,
-    hasTorch: () => state.getState().hasCamera && state.getState().hasTorch,
+    hasCamera: async () => state.getState().hasCamera,
+    hasTorch: async () =>
+      state.getState().hasCamera && state.getState().hasTorch,
     scan(barcode, frameCount = 3) {
       for (let frameIndex = 0; frameIndex < frameCount; frameIndex++) {
         [...scanListeners].forEach(listener => listener(barcode));

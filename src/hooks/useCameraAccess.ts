@@ -7,6 +7,11 @@ import { useIsAppActive } from './useIsAppActive';
 
 export type CameraProblem = 'missing' | 'denied' | 'failed';
 
+interface CameraHardware {
+  hasCamera: boolean;
+  hasTorch: boolean;
+}
+
 export interface CameraAccess {
   problem: CameraProblem | null;
   /** True while a camera view may be mounted. */
@@ -25,23 +30,24 @@ export interface CameraAccess {
 export function useCameraAccess(isFocused: boolean): CameraAccess {
   const { camera } = useServices();
   const isVisible = useIsAppActive() && isFocused;
-  const [isGranted, setIsGranted] = useState(
-    () => camera.getPermission() === 'granted',
-  );
-  const [isRequesting, setIsRequesting] = useState(
-    () => camera.hasCamera() && camera.getPermission() === 'undetermined',
-  );
+  // Null until the hardware is known and the permission dialog is answered.
+  const [hardware, setHardware] = useState<CameraHardware | null>(null);
+  const [isGranted, setIsGranted] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
   const [isTorchLit, setIsTorchLit] = useState(false);
 
   useEffect(() => {
-    if (isRequesting) {
-      void camera.requestPermission().then(permission => {
-        setIsGranted(permission === 'granted');
-        setIsRequesting(false);
-      });
+    async function prepareCamera(): Promise<void> {
+      const hasCamera = await camera.hasCamera();
+      const hasTorch = await camera.hasTorch();
+      if (hasCamera && camera.getPermission() === 'undetermined') {
+        await camera.requestPermission();
+      }
+      setIsGranted(camera.getPermission() === 'granted');
+      setHardware({ hasCamera, hasTorch });
     }
-  }, [camera, isRequesting]);
+    void prepareCamera();
+  }, [camera]);
 
   useEffect(() => {
     if (isVisible) {
@@ -53,17 +59,20 @@ export function useCameraAccess(isFocused: boolean): CameraAccess {
   }, [camera, isVisible]);
 
   function findProblem(): CameraProblem | null {
-    if (!camera.hasCamera()) {
+    if (hardware === null) {
+      return null;
+    }
+    if (!hardware.hasCamera) {
       return 'missing';
     }
-    if (!isGranted && !isRequesting) {
+    if (!isGranted) {
       return 'denied';
     }
     return hasFailed ? 'failed' : null;
   }
 
   const problem = findProblem();
-  const isRunning = problem === null && isGranted && isVisible;
+  const isRunning = hardware !== null && problem === null && isVisible;
   return {
     problem,
     isRunning,
@@ -74,7 +83,7 @@ export function useCameraAccess(isFocused: boolean): CameraAccess {
         setIsTorchLit(false);
       },
     },
-    canToggleTorch: isRunning && camera.hasTorch(),
+    canToggleTorch: isRunning && hardware.hasTorch,
     toggleTorch: () => setIsTorchLit(isLit => !isLit),
     retry: () => setHasFailed(false),
   };

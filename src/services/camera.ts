@@ -45,8 +45,10 @@ export interface Camera {
   getPermission(): CameraPermission;
   /** Never rejects. */
   requestPermission(): Promise<CameraPermission>;
-  hasCamera(): boolean;
-  hasTorch(): boolean;
+  /** Refers to the back camera. Never rejects. */
+  hasCamera(): Promise<boolean>;
+  /** Never rejects. */
+  hasTorch(): Promise<boolean>;
   /** A minimal camera session. Unmounting turns the torch off. */
   TorchView: ComponentType<TorchViewProps>;
   /** Fills its parent and reads EAN-13, EAN-8, UPC-A, UPC-E and Code 128. */

@@ -64,7 +64,7 @@ export function ManualCodeForm({
         error={errorMessage}
         hint={
           hasWrongCheckDigit(text)
-            ? 'The last digit does not fit the others. Check for a typo.'
+            ? 'The last digit does not match the others. Check for a typo.'
             : undefined
         }
         onChangeText={nextText => {

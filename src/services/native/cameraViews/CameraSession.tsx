@@ -7,17 +7,19 @@ import {
   type CameraViewProps,
 } from 'react-native-vision-camera';
 
-import type { TorchControl, TorchViewProps } from '../../camera';
+import type { TorchControl } from '../../camera';
 
-type CameraSessionProps = TorchViewProps &
-  Pick<
-    CameraViewProps,
-    | 'style'
-    | 'outputs'
-    | 'resizeMode'
-    | 'enableNativeTapToFocusGesture'
-    | 'enableNativeZoomGesture'
-  >;
+interface CameraSessionProps extends Pick<
+  CameraViewProps,
+  | 'style'
+  | 'outputs'
+  | 'resizeMode'
+  | 'enableNativeTapToFocusGesture'
+  | 'enableNativeZoomGesture'
+> {
+  onReady(torch: TorchControl, hasTorch: boolean): void;
+  onUnavailable(): void;
+}
 
 function isAppActive(): boolean {
   return AppState.currentState === 'active';
@@ -54,7 +56,7 @@ export function CameraSession({
     return () => subscription.remove();
   }, []);
 
-  const reportReady = useEffectEvent((torch: TorchControl) => onReady(torch));
+  const reportReady = useEffectEvent(onReady);
 
   useEffect(() => {
     const controller = cameraRef.current?.controller;
@@ -62,13 +64,14 @@ export function CameraSession({
       return;
     }
     let hasEnded = false;
-    reportReady({
+    const torch: TorchControl = {
       setLit(isLit) {
         if (!hasEnded) {
           setTorchMode(controller, isLit && isAppActive());
         }
       },
-    });
+    };
+    reportReady(torch, controller.device.hasTorch);
     return () => {
       hasEnded = true;
       setTorchMode(controller, false);

@@ -2,13 +2,14 @@ import { StyleSheet } from 'react-native';
 
 import type { TorchViewProps } from '../../camera';
 import { CameraSession } from './CameraSession';
-import { hasTorch } from './devices';
 
 export function TorchView({ onReady, onUnavailable }: TorchViewProps) {
   return (
     <CameraSession
       style={styles.preview}
-      onReady={torch => (hasTorch() ? onReady(torch) : onUnavailable())}
+      onReady={(torch, hasTorch) =>
+        hasTorch ? onReady(torch) : onUnavailable()
+      }
       onUnavailable={onUnavailable}
     />
   );

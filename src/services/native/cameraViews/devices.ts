@@ -1,17 +1,17 @@
 import {
-  getAllCameraDevices,
+  getDefaultCameraDevice,
   type CameraDevice,
 } from 'react-native-vision-camera';
 
-// The library loads its device list on import, before any screen asks for it.
-function getBackCameras(): CameraDevice[] {
-  return getAllCameraDevices().filter(device => device.position === 'back');
+// getAllCameraDevices is synchronous, but empty until the library has loaded.
+function findBackCamera(): Promise<CameraDevice | undefined> {
+  return getDefaultCameraDevice('back').catch(() => undefined);
 }
 
-export function hasCamera(): boolean {
-  return getBackCameras().length > 0;
+export async function hasCamera(): Promise<boolean> {
+  return (await findBackCamera()) !== undefined;
 }
 
-export function hasTorch(): boolean {
-  return getBackCameras().some(device => device.hasTorch);
+export async function hasTorch(): Promise<boolean> {
+  return (await findBackCamera())?.hasTorch ?? false;
 }
