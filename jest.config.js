@@ -17,6 +17,10 @@ module.exports = {
   preset: '@react-native/jest-preset',
   testEnvironment: '<rootDir>/test/environment.js',
   resolver: 'react-native-worklets/jest/resolver',
+  moduleNameMapper: {
+    // Metro bundles this source too. The CommonJS build's worklets capture all of react-native.
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+  },
   roots: [
     '<rootDir>/src',
     '<rootDir>/test',

@@ -20,5 +20,5 @@ export function ChipRow({ children }: PropsWithChildren) {
 
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -sizes.gutter },
-  content: { gap: 6, paddingHorizontal: sizes.gutter },
+  content: { flexGrow: 1, gap: 6, paddingHorizontal: sizes.gutter },
 });

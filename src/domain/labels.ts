@@ -21,3 +21,6 @@ export const STOCK_STATUS_LABELS: Record<StockStatus, string> = {
   expired: 'Expired',
   usedUp: 'Used up',
 };
+
+export const CHECK_DIGIT_HINT =
+  'The last digit does not fit the others. Check for a typo.';

@@ -88,7 +88,7 @@ export const DEFAULT_SETTINGS: Settings = {
   lastBackupAt: null,
 };
 
-export type SortOrder = 'expiry' | 'name' | 'updated';
+export type SortOrder = 'expiry' | 'name' | 'newest';
 
 /** State of this installation. It is stored, and excluded from backups. */
 export interface DeviceState {

@@ -54,7 +54,7 @@ export function getLitresInUnit(unit: string): number | null {
 }
 
 const SINGULAR_UNITS = new Map([
-  ['pcs', 'pc'],
+  ['pcs', 'piece'],
   ['boxes', 'box'],
   ['pouches', 'pouch'],
   ...[
@@ -87,4 +87,13 @@ export function toSingularUnit(unit: string): string {
 export function formatQuantity(quantity: number, unit: string): string {
   const unitText = quantity === 1 ? toSingularUnit(unit) : unit;
   return `${formatNumber(quantity, 6)} ${unitText}`.trim();
+}
+
+/** Names one `unit` after "per": `kg`, `can`, or `unit (sachets)` for an unknown plural. */
+export function formatUnitName(unit: string): string {
+  const singular = toSingularUnit(unit.trim());
+  if (singular === '') {
+    return 'unit';
+  }
+  return singular.endsWith('s') ? `unit (${singular})` : singular;
 }

@@ -115,8 +115,9 @@ export function createAppStore(services: Services): AppStore {
       return;
     }
     setState(toReadyState(data));
-    await removeUnreferencedPhotos(services.files, getState().items);
+    // Temporary files go first, before the user can have created a new one.
     await removeTemporaryFiles(services.files);
+    await removeUnreferencedPhotos(services.files, getState().items);
   }
 
   return {

@@ -1,0 +1,121 @@
+import { memo, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import ReanimatedSwipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { useRecyclingState } from '@shopify/flash-list';
+
+import { AppText } from '@/components/AppText';
+import { ConsumeButton } from '@/components/ConsumeButton';
+import { Icon } from '@/components/Icon';
+import { ItemRow } from '@/components/ItemRow';
+import { Touchable } from '@/components/Touchable';
+import type { Item } from '@/domain/model';
+import { useItemActions } from '@/hooks/useItemActions';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { useToday } from '@/hooks/useToday';
+import { colors, COMPACT_MAX_FONT_SCALE, radius } from '@/theme';
+
+const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
+
+interface SwipeableItemRowProps {
+  item: Item;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+/** One segment of a category's card. Each row draws its own part of the border. */
+export const SwipeableItemRow = memo(function ItemRowSegment({
+  item,
+  isFirst,
+  isLast,
+}: SwipeableItemRowProps) {
+  const today = useToday();
+  const navigation = useRootNavigation();
+  const { consumeOne, confirmDelete } = useItemActions();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isSwiped, setIsSwiped] = useRecyclingState(false, [item.id]);
+
+  function requestDelete(): void {
+    swipeableRef.current?.close();
+    void confirmDelete(item);
+  }
+
+  function openEditor(): void {
+    if (!isSwiped) {
+      navigation.navigate('ItemEditor', { itemId: item.id });
+    }
+  }
+
+  const renderDeleteButton = () => (
+    <Touchable
+      aria-label={`Delete ${item.name}`}
+      aria-hidden={!isSwiped}
+      onPress={requestDelete}
+      style={styles.deleteButton}
+    >
+      <Icon name="trash-outline" color="onPrimary" />
+      <AppText
+        variant="label"
+        color="onPrimary"
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+      >
+        Delete
+      </AppText>
+    </Touchable>
+  );
+
+  return (
+    <View
+      style={[styles.segment, isFirst && styles.first, isLast && styles.last]}
+    >
+      {/* The list recycles rows; without the key, an open swipe would move to another item. */}
+      <ReanimatedSwipeable
+        key={item.id}
+        ref={swipeableRef}
+        overshootRight={false}
+        containerStyle={isFirst && styles.withoutDivider}
+        renderRightActions={renderDeleteButton}
+        onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+        onSwipeableClose={() => setIsSwiped(false)}
+      >
+        <ItemRow
+          testID="inventory-row"
+          item={item}
+          today={today}
+          onPress={openEditor}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={requestDelete}
+          control={
+            <ConsumeButton item={item} onPress={() => consumeOne(item)} />
+          }
+        />
+      </ReanimatedSwipeable>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  segment: {
+    overflow: 'hidden',
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.border,
+  },
+  first: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
+  last: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
+  withoutDivider: { marginTop: -1 },
+  deleteButton: {
+    width: 84,
+    alignItems: 'center',
+    backgroundColor: colors.danger,
+  },
+});

@@ -1,0 +1,129 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Chip } from '@/components/Chip';
+import { ChipRow } from '@/components/ChipRow';
+import { Field } from '@/components/Field';
+import { Icon } from '@/components/Icon';
+import { Touchable } from '@/components/Touchable';
+import { formatDate } from '@/domain/formatting';
+import { addMonthsToDate } from '@/domain/isoDate';
+import type { ItemFormValues } from '@/domain/itemForm/values';
+import type { IsoDate } from '@/domain/model';
+import { useServices } from '@/hooks/useAppStore';
+import { useToday } from '@/hooks/useToday';
+import { colors, radius, spacing } from '@/theme';
+
+import { FieldRow, useFieldWidth } from './FieldRow';
+import { FormTextField } from './FormTextField';
+
+const SHORTCUTS = [
+  { label: '+6 months', monthCount: 6 },
+  { label: '+1 year', monthCount: 12 },
+  { label: '+2 years', monthCount: 24 },
+  { label: '+5 years', monthCount: 60 },
+];
+
+const CONTROL_WIDTH = 54;
+const TEXT_WIDTH = 100;
+
+export function ExpiryFields({
+  expectsExpiryDate,
+}: {
+  expectsExpiryDate: boolean;
+}) {
+  const { DatePicker } = useServices();
+  const today = useToday();
+  const width = useFieldWidth(CONTROL_WIDTH, TEXT_WIDTH);
+  const { field, fieldState } = useController<ItemFormValues, 'expiryDate'>({
+    name: 'expiryDate',
+  });
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [isAwaitingDate, setIsAwaitingDate] = useState(expectsExpiryDate);
+  const emptyText = isAwaitingDate ? 'Set new date' : 'No expiry';
+  const text = field.value === null ? emptyText : formatDate(field.value);
+
+  function selectDate(date: IsoDate | null): void {
+    setIsPickerOpen(false);
+    setIsAwaitingDate(false);
+    field.onChange(date);
+  }
+
+  function openPicker(): void {
+    Keyboard.dismiss();
+    setIsPickerOpen(true);
+  }
+
+  return (
+    <View style={styles.group}>
+      <FieldRow>
+        <Field label="Expires" error={fieldState.error?.message} style={width}>
+          <Touchable
+            aria-label={`Expires: ${text}`}
+            onPress={openPicker}
+            style={[styles.box, isAwaitingDate && styles.awaiting]}
+          >
+            <AppText
+              color={isAwaitingDate ? 'primary' : 'text'}
+              maxFontSizeMultiplier={1.6}
+            >
+              {text}
+            </AppText>
+            <Icon name="calendar-outline" size={20} color="textMuted" />
+          </Touchable>
+        </Field>
+        <FormTextField
+          name="reminderDays"
+          label="Remind me"
+          suffix="days before"
+          keyboardType="number-pad"
+          selectTextOnFocus
+          style={width}
+        />
+      </FieldRow>
+      <ChipRow>
+        <Chip
+          label="None"
+          isSelected={field.value === null && !isAwaitingDate}
+          onPress={() => selectDate(null)}
+        />
+        {SHORTCUTS.map(({ label, monthCount }) => {
+          const date = addMonthsToDate(today, monthCount);
+          return (
+            <Chip
+              key={label}
+              label={label}
+              isSelected={field.value === date}
+              onPress={() => selectDate(date)}
+            />
+          );
+        })}
+      </ChipRow>
+      {isPickerOpen && (
+        <DatePicker
+          title="Expiry date"
+          initialDate={field.value ?? today}
+          onConfirm={selectDate}
+          onCancel={() => setIsPickerOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: spacing.xs, marginBottom: -spacing.xs },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: 50,
+    paddingHorizontal: 14,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+    borderRadius: radius.control,
+  },
+  awaiting: { borderColor: colors.primary },
+});

@@ -1,0 +1,54 @@
+import { useMemo, useState } from 'react';
+
+import {
+  buildInventoryIndex,
+  EMPTY_FILTER,
+  filterInventory,
+  type InventoryFilter,
+  type InventoryView,
+} from '@/domain/inventoryList';
+import { useAppState } from '@/hooks/useAppStore';
+import { useToday } from '@/hooks/useToday';
+import type { InventoryParams } from '@/types/navigation';
+
+export interface FilterState {
+  filter: InventoryFilter;
+  updateFilter(change: Partial<InventoryFilter>): void;
+}
+
+function toFilter(params: InventoryParams | undefined): InventoryFilter {
+  return {
+    ...EMPTY_FILTER,
+    status: params?.status ?? null,
+    selection: params?.selection ?? null,
+  };
+}
+
+/** New route `params` replace the filter that the user has set. */
+export function useInventoryView(
+  params: InventoryParams | undefined,
+): FilterState & InventoryView {
+  const today = useToday();
+  const items = useAppState(state => state.items);
+  const sortOrder = useAppState(state => state.deviceState.sortOrder);
+  const [filter, setFilter] = useState(() => toFilter(params));
+  const [appliedParams, setAppliedParams] = useState(params);
+  if (params !== undefined && params !== appliedParams) {
+    setAppliedParams(params);
+    setFilter(toFilter(params));
+  }
+
+  const index = useMemo(
+    () => buildInventoryIndex(items, sortOrder),
+    [items, sortOrder],
+  );
+  const view = useMemo(
+    () => filterInventory(index, filter, today),
+    [index, filter, today],
+  );
+  return {
+    ...view,
+    filter,
+    updateFilter: change => setFilter(current => ({ ...current, ...change })),
+  };
+}
