@@ -6,7 +6,8 @@ import { useServices } from './useAppStore';
 import { useIsScreenVisible } from './useIsScreenVisible';
 
 export interface TorchPermission {
-  hasTorch: boolean;
+  /** Null until the phone has listed its cameras. */
+  hasTorch: boolean | null;
   /** The torch is part of the camera, and shares its permission. */
   permission: CameraPermission;
   requestPermission(): Promise<CameraPermission>;
@@ -16,11 +17,16 @@ export interface TorchPermission {
 export function useTorchPermission(): TorchPermission {
   const { camera } = useServices();
   const isVisible = useIsScreenVisible();
+  const [hasTorch, setHasTorch] = useState<boolean | null>(null);
   const [permission, setPermission] = useState(() => camera.getPermission());
 
   useEffect(() => {
-    if (isVisible) {
+    async function checkCamera(): Promise<void> {
       setPermission(camera.getPermission());
+      setHasTorch(await camera.hasTorch());
+    }
+    if (isVisible) {
+      void checkCamera();
     }
   }, [camera, isVisible]);
 
@@ -30,5 +36,5 @@ export function useTorchPermission(): TorchPermission {
     return answer;
   }
 
-  return { hasTorch: camera.hasTorch(), permission, requestPermission };
+  return { hasTorch, permission, requestPermission };
 }

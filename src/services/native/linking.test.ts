@@ -20,7 +20,9 @@ beforeEach(() => {
 });
 
 describe('on Android', () => {
-  beforeEach(() => void jest.replaceProperty(Platform, 'OS', 'android'));
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+  });
 
   it('opens one geo link', async () => {
     installMapApps('geo');
@@ -52,7 +54,9 @@ describe('on Android', () => {
 });
 
 describe('on iOS', () => {
-  beforeEach(() => void jest.replaceProperty(Platform, 'OS', 'ios'));
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', 'ios');
+  });
 
   it('prefers an offline map app', async () => {
     installMapApps('maps', 'comgooglemaps', 'osmandmaps');
@@ -78,7 +82,9 @@ describe('on iOS', () => {
 });
 
 describe.each(['ios', 'android'] as const)('failures on %s', os => {
-  beforeEach(() => void jest.replaceProperty(Platform, 'OS', os));
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', os);
+  });
 
   it('resolves false without a map app', async () => {
     installMapApps();

@@ -73,7 +73,9 @@ beforeEach(() => {
 });
 
 describe.each(['ios', 'android'] as const)('on %s', os => {
-  beforeEach(() => void jest.replaceProperty(Platform, 'OS', os));
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', os);
+  });
 
   it('configures foreground use, no prompts and no Play Services', () => {
     createNativeLocation();
@@ -113,7 +115,9 @@ describe.each(['ios', 'android'] as const)('on %s', os => {
 });
 
 describe('on Android only', () => {
-  beforeEach(() => void jest.replaceProperty(Platform, 'OS', 'android'));
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+  });
 
   it('requests fine and coarse location together', async () => {
     const requestMultiple = jest
@@ -197,7 +201,9 @@ describe('on Android only', () => {
 });
 
 describe('on iOS only', () => {
-  beforeEach(() => void jest.replaceProperty(Platform, 'OS', 'ios'));
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', 'ios');
+  });
 
   it('does not wait for the authorization callbacks', async () => {
     await createNativeLocation().requestPermission();

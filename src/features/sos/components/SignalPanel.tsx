@@ -31,7 +31,10 @@ export function SignalPanel({
     signal.state,
   );
   return (
-    <View style={[styles.panel, isCompact && styles.compactPanel]}>
+    <View
+      testID="signal-panel"
+      style={[styles.panel, isCompact && styles.compactPanel]}
+    >
       <View style={styles.title}>
         <AppText
           variant="overline"

@@ -27,7 +27,8 @@ export function SosScreen() {
   const signal = useSosSignal();
   const isVisible = useIsScreenVisible();
   const { hasTorch, ...torchPermission } = useTorchPermission();
-  const canUseTorch = hasTorch && torchPermission.permission === 'granted';
+  const canUseTorch =
+    hasTorch !== false && torchPermission.permission === 'granted';
   const isCompact = useWindowDimensions().height <= MAX_COMPACT_HEIGHT;
   const insets = useSafeAreaInsets();
   const safeArea = { marginTop: insets.top, marginBottom: insets.bottom };
