@@ -15,7 +15,7 @@ it('lists each location once, alphabetically', () => {
 it.each([
   ['ga', ['Garage']],
   ['', ['Garage', 'Shed']],
-  ['Shed', ['Garage', 'Shed']],
+  ['Shed', ['Garage']],
 ])('suggests locations for the text %p', (text, expected) => {
   expect(suggestStorageLocations(['Garage', 'Shed'], text)).toEqual(expected);
 });

@@ -20,13 +20,16 @@ export function listStorageLocations(items: readonly Item[]): string[] {
     .map(([, location]) => location);
 }
 
-/** Returns the `locations` that complete `text`, or all of them when `text` already names one. */
+/** Returns the `locations` that complete `text`, or all the others when `text` already names one. */
 export function suggestStorageLocations(
   locations: readonly string[],
   text: string,
 ): string[] {
   const typedKey = locations.includes(text) ? '' : normalizeText(text.trim());
   return locations
-    .filter(location => getLocationKey(location).includes(typedKey))
+    .filter(
+      location =>
+        location !== text && getLocationKey(location).includes(typedKey),
+    )
     .slice(0, MAX_SUGGESTION_COUNT);
 }

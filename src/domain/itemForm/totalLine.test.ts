@@ -23,7 +23,7 @@ it.each([
   ],
   [
     createFoodItem({ kcalPerUnit: null }),
-    'Without this figure, the item does not count towards your days.',
+    'Needed to count this item towards your days',
   ],
 ])('describes the total (case %#)', (item, expected) => {
   expect(describeTotal(toFormValues(item), createFamilyOfFour(), TODAY)).toBe(

@@ -13,7 +13,7 @@ export function describeTotal(
 ): string | undefined {
   const draft = toDraft(values);
   if (isMissingSupplyData(draft)) {
-    return 'Without this figure, the item does not count towards your days.';
+    return 'Needed to count this item towards your days';
   }
   const hasInvalidNumber = [
     draft.quantity,

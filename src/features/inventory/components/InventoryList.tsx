@@ -86,7 +86,7 @@ export function InventoryList({
         <EmptyState
           icon="search-outline"
           title="Nothing matches"
-          message="Try another name, or clear the search and filters."
+          message="Try another name, or clear the filters."
         >
           <Button
             variant="secondary"

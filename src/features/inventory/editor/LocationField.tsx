@@ -23,7 +23,7 @@ export function LocationField() {
       <FormTextField
         name="storageLocation"
         label="Storage location"
-        placeholder="Pantry, garage, go-bag…"
+        placeholder="e.g. pantry, garage, go-bag"
       />
       {suggestions.length > 0 && (
         <View style={styles.suggestions}>
@@ -32,7 +32,6 @@ export function LocationField() {
               <Chip
                 key={storageLocation}
                 label={storageLocation}
-                isSelected={storageLocation === text}
                 onPress={() =>
                   applyChange(values => ({ ...values, storageLocation }))
                 }

@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
+import { ChipGroup } from '@/components/ChipGroup';
 import { TextField, type TextFieldProps } from '@/components/TextField';
 
 interface Measurement<Unit> {
@@ -33,7 +34,7 @@ export function MeasuredField<Unit extends string>({
         value={measurement.text}
         onChangeText={text => onMeasurementChange({ ...measurement, text })}
       />
-      <View style={styles.units}>
+      <ChipGroup>
         {units.map(unit => (
           <Chip
             key={unit}
@@ -42,11 +43,7 @@ export function MeasuredField<Unit extends string>({
             onPress={() => onMeasurementChange({ ...measurement, unit })}
           />
         ))}
-      </View>
+      </ChipGroup>
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  units: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginTop: 2 },
-});

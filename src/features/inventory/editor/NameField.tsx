@@ -43,7 +43,7 @@ export function NameField() {
       <FormTextField
         name="name"
         label="Name"
-        placeholder="Rice, bottled water, bandages…"
+        placeholder="e.g. rice, water, bandages"
         autoCorrect={false}
         onChangeText={handleNameChange}
       />

@@ -4,11 +4,11 @@ import { IconButton } from '@/components/IconButton';
 import { useOverlays } from '@/components/overlay/useOverlays';
 import { setUnit } from '@/domain/itemForm/changes';
 import type { ItemFormValues } from '@/domain/itemForm/values';
-import { SUGGESTED_UNITS } from '@/domain/units';
 
 import { useFieldWidth } from './FieldRow';
 import { FormTextField } from './FormTextField';
 import { useFormChange } from './itemForm';
+import { UnitSheet } from './UnitSheet';
 
 const CONTROL_WIDTH = 70;
 const TEXT_WIDTH = 60;
@@ -24,16 +24,14 @@ export function UnitField() {
   }
 
   async function chooseUnit(): Promise<void> {
-    const { category, unit: selectedValue } = getValues();
-    const choices = SUGGESTED_UNITS[category].map(value => ({
-      value,
-      title: value === 'gal' ? 'gal (US)' : value,
-    }));
-    const unit = await overlays.choose({
-      title: 'Unit',
-      choices,
-      selectedValue,
-    });
+    const { category, unit: selectedUnit } = getValues();
+    const unit = await overlays.open<string>(close => (
+      <UnitSheet
+        category={category}
+        selectedUnit={selectedUnit}
+        onClose={close}
+      />
+    ));
     if (unit !== null) {
       changeUnit(unit);
     }

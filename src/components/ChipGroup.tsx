@@ -1,0 +1,11 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+/** Chips that wrap onto further lines. */
+export function ChipGroup({ children }: PropsWithChildren) {
+  return <View style={styles.group}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+});
