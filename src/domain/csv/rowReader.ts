@@ -115,9 +115,11 @@ export function createRowReader(
   const readLitres = createNumberReader('litresPerUnit');
   const readReminder = createNumberReader('reminderDays');
 
-  return ({ texts, barcodeCell }, category) => {
+  return ({ texts, barcodeCell, absorbingCell }, category) => {
     const errors: string[] = [];
-    const notices: RowNotice[] = [];
+    const notices: RowNotice[] = absorbingCell
+      ? [{ kind: 'absorbedRows', text: absorbingCell }]
+      : [];
 
     function getValue<Value>(
       field: CsvField,

@@ -20,6 +20,32 @@ it('imports an item named Total that has a category', async () => {
   ]);
 });
 
+it('imports names that only contain the word Total', async () => {
+  const { drafts } = await parseInventoryCsv(
+    'Name,Qty\nTotal cereal,2\nColgate Total,3',
+    { categories: { none: 'food' } },
+  );
+
+  expect(drafts).toHaveLength(2);
+});
+
+it('skips the total of a section', async () => {
+  const { skippedRows } = await parseInventoryCsv(
+    'Name,Qty\nPantry,\nRice,2\nPantry total,2',
+  );
+
+  expect(skippedRows).toMatchObject([{ lineNumber: 4 }]);
+});
+
+it('warns when two stray quotes join several rows into one cell', async () => {
+  const { acceptedRows } = await parseRows(
+    'Diesel,Fuel,1,L,"old',
+    'Gauze,Medicine,3,rolls,4"',
+  );
+
+  expect(acceptedRows[0]?.notices).toMatchObject([{ kind: 'absorbedRows' }]);
+});
+
 it('skips a repeated header', async () => {
   const { skippedRows } = await parseRows(
     'Rice,Food,1,kg,',

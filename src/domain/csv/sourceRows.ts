@@ -1,7 +1,7 @@
 import { visitInBatches } from './batches';
-import { findCategory } from './categories';
 import { isFilled, readCellText, truncateCell } from './cellText';
 import { CSV_FIELDS, getColumnLetter } from './columns';
+import { isTotalRow } from './totalRows';
 import type {
   ColumnMapping,
   CsvField,
@@ -18,6 +18,8 @@ export interface SourceRow {
   texts: Record<CsvField, string>;
   /** The unprocessed cell, whose escaping tells text from a number. */
   barcodeCell: string;
+  /** A multi-line cell that appears to contain other rows. */
+  absorbingCell: string | undefined;
   /** The nearest record above with a single cell; empty when there is none. */
   sectionHeading: string;
 }
@@ -28,8 +30,6 @@ export interface ClassifiedRecords {
   skippedRows: RejectedRow[];
 }
 
-const TOTAL_PATTERN =
-  /^((grand |sub[ -]?)?totals?\b.*|.* (sub)?totals?:?|(sum|summe|gesamt):?)$/i;
 const EMPTY_TEXTS = Object.fromEntries(
   CSV_FIELDS.map(field => [field, '']),
 ) as Record<CsvField, string>;
@@ -89,17 +89,15 @@ function isRepeatedHeader({ header }: CsvTable, record: CsvRecord): boolean {
   );
 }
 
-/** "Total" is also a brand of cereal, so a category or a date marks an item. */
-function isTotalRow(
-  record: CsvRecord,
-  texts: Record<CsvField, string>,
-): boolean {
-  return (
-    texts.expiryDate === '' &&
-    TOTAL_PATTERN.test(
-      truncateCell(record.cells.find(isFilled)?.trim() ?? ''),
-    ) &&
-    findCategory(texts.category) === null
+/** Two stray quotes on different lines are valid CSV: one cell with all the rows between. */
+function findAbsorbingCell(
+  table: CsvTable,
+  { cells }: CsvRecord,
+): string | undefined {
+  return cells.find(
+    cell =>
+      cell.includes('\n') &&
+      cell.split(table.delimiter).length >= table.columns.length,
   );
 }
 
@@ -136,7 +134,7 @@ export async function classifyRecords(
       rejectedRows.push(describeRecord(record, reason));
     } else if (isRepeatedHeader(table, record)) {
       skippedRows.push(describeRecord(record, 'Repeats the column headings'));
-    } else if (isTotalRow(record, texts)) {
+    } else if (isTotalRow(record, texts, sectionHeading)) {
       skippedRows.push(describeRecord(record, 'A total, not an item'));
     } else if (hasExtraCells(table, record)) {
       const reason = `More cells than headings. Put quotation marks around any value that contains “${table.delimiter}”`;
@@ -147,8 +145,13 @@ export async function classifyRecords(
       rejectedRows.push(rejectedRow);
       sectionHeading = rejectedRow.label;
     } else {
-      const barcodeCell = cells[barcodeIndex] ?? '';
-      sourceRows.push({ lineNumber, texts, barcodeCell, sectionHeading });
+      sourceRows.push({
+        lineNumber,
+        texts,
+        barcodeCell: cells[barcodeIndex] ?? '',
+        absorbingCell: findAbsorbingCell(table, record),
+        sectionHeading,
+      });
     }
   }
 

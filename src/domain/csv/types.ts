@@ -77,6 +77,7 @@ export type CsvQuestion =
 
 /** Each kind marks a value that is imported other than literally. */
 export type NoticeKind =
+  | 'absorbedRows'
   | 'damagedBarcode'
   | 'restoredBarcodeZero'
   | 'unitInQuantity'

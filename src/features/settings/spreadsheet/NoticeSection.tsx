@@ -7,6 +7,7 @@ import { describeNotice, NOTICE_TEXTS } from './noticeText';
 
 /** These lose a value or distort the survival estimate. */
 const WARNING_KINDS: readonly NoticeKind[] = [
+  'absorbedRows',
   'damagedBarcode',
   'volumeConflict',
 ];

@@ -18,6 +18,11 @@ function describeDate(cell: string, { expiryDate }: ItemDraft): string {
 }
 
 export const NOTICE_TEXTS: Record<NoticeKind, NoticeText> = {
+  absorbedRows: {
+    title: 'One cell may hold several rows',
+    describe: cell =>
+      `${cell} runs over several lines. Check the file for a stray quotation mark.`,
+  },
   damagedBarcode: {
     title: 'Barcode left out',
     describe: cell =>
