@@ -1,3 +1,4 @@
+import { useContext } from 'react';
 import {
   ActivityIndicator,
   StyleSheet,
@@ -8,6 +9,7 @@ import {
 import { colors, radius, spacing, type ColorName } from '@/theme';
 
 import { AppText } from './AppText';
+import { IsInButtonRowContext } from './ButtonRow';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -39,6 +41,7 @@ export function Button({
   isBusy = false,
   style,
 }: ButtonProps) {
+  const isInRow = useContext(IsInButtonRowContext);
   const labelColor = LABEL_COLORS[variant];
   return (
     <Touchable
@@ -49,6 +52,7 @@ export function Button({
       style={[
         styles.button,
         variantStyles[variant],
+        isInRow && styles.inRow,
         isDisabled && styles.disabled,
         style,
       ]}
@@ -82,6 +86,7 @@ const styles = StyleSheet.create({
     borderColor: colors.transparent,
     borderRadius: radius.control,
   },
+  inRow: { flex: 1 },
   label: { flexShrink: 1 },
   disabled: { opacity: 0.4 },
 });

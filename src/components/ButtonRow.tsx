@@ -1,21 +1,19 @@
-import { Children, type PropsWithChildren } from 'react';
+import { createContext, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme';
 
-/** Lays out buttons side by side at equal width. */
+export const IsInButtonRowContext = createContext(false);
+
+/** Lays out Buttons side by side, at equal width and height. */
 export function ButtonRow({ children }: PropsWithChildren) {
   return (
-    <View style={styles.row}>
-      {Children.map(
-        children,
-        child => child && <View style={styles.cell}>{child}</View>,
-      )}
-    </View>
+    <IsInButtonRowContext value>
+      <View style={styles.row}>{children}</View>
+    </IsInButtonRowContext>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  cell: { flex: 1 },
+  row: { flexDirection: 'row', gap: spacing.sm },
 });

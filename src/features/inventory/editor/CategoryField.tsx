@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     gap: 2,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: 2,
     paddingVertical: spacing.sm,
     borderWidth: 1,
     borderColor: colors.borderStrong,
