@@ -1,20 +1,14 @@
 import { isExpired } from './expiry';
 import type { IsoDate, Item } from './model';
+import { compareText } from './searchText';
 
 // A batch is one of the items that share a barcode.
 
+/** Sorts a batch without an expiry date last. */
+const LATEST_DATE = '9999-12-31';
+
 function isUsable(batch: Item, today: IsoDate): boolean {
   return batch.quantity > 0 && !isExpired(batch, today);
-}
-
-function compareByExpiry(first: Item, second: Item): number {
-  if (first.expiryDate === second.expiryDate) {
-    return 0;
-  }
-  if (first.expiryDate === null || second.expiryDate === null) {
-    return first.expiryDate === null ? 1 : -1;
-  }
-  return first.expiryDate < second.expiryDate ? -1 : 1;
 }
 
 /** Usable batches precede expired and used-up ones; then earliest expiry first. */
@@ -22,7 +16,10 @@ export function sortBatches(batches: readonly Item[], today: IsoDate): Item[] {
   return [...batches].sort(
     (first, second) =>
       Number(isUsable(second, today)) - Number(isUsable(first, today)) ||
-      compareByExpiry(first, second),
+      compareText(
+        first.expiryDate ?? LATEST_DATE,
+        second.expiryDate ?? LATEST_DATE,
+      ),
   );
 }
 

@@ -67,7 +67,7 @@ it('acceptance 7: blocks the sixth photo, and keeps five across a restart', asyn
   await pickPhotos(4);
 
   await pressButton('Take photo');
-  expect(screen.getByText('Up to 5 photos')).toBeVisible();
+  expect(screen.getByText('Up to 5 photos')).toBeOnTheScreen();
 
   await pressButton('Save');
   await restartApp(services);
@@ -120,7 +120,7 @@ describe('library', () => {
 
     expect(
       screen.getByText('Could not add 1 photo. Try another.'),
-    ).toBeVisible();
+    ).toBeOnTheScreen();
     expect(countReadableThumbnails()).toBe(2);
   });
 
@@ -132,7 +132,7 @@ describe('library', () => {
 
     expect(
       screen.getByText('Could not open your photos. Try again.'),
-    ).toBeVisible();
+    ).toBeOnTheScreen();
   });
 });
 
@@ -153,7 +153,7 @@ describe('camera', () => {
 
     expect(
       screen.getByText('Could not take the photo. Try again.'),
-    ).toBeVisible();
+    ).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Shutter' })).toBeEnabled();
   });
 

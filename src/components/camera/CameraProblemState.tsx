@@ -29,7 +29,7 @@ export function CameraProblemState({
   const { linking } = useServices();
   const messages: Record<CameraProblem, string> = {
     missing: `Stockdays needs a back camera to ${purpose}.`,
-    denied: `Allow the camera in settings to ${purpose}. Nothing leaves your phone.`,
+    denied: `Allow the camera in settings to ${purpose}. Pictures stay on this phone.`,
     failed: 'Another app may be using it. Close that app and try again.',
   };
   return (

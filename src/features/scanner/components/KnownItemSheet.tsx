@@ -28,7 +28,7 @@ function getHint(batchCount: number, canConsume: boolean): string | null {
     return 'None to use: this item is expired or used up.';
   }
   return batchCount > 1
-    ? 'Use one takes from the top batch. Tap any batch to edit it.'
+    ? '“Use one” takes from the top batch. Tap a batch to edit.'
     : null;
 }
 
@@ -68,7 +68,11 @@ export function KnownItemSheet({ batches, onClose }: KnownItemSheetProps) {
         )}
       </ListCard>
       {hint !== null && (
-        <AppText variant="caption" color="textMuted">
+        <AppText
+          variant="caption"
+          color="textMuted"
+          maxFontSizeMultiplier={1.6}
+        >
           {hint}
         </AppText>
       )}

@@ -6,6 +6,7 @@ import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { TextField } from '@/components/TextField';
 import { hasWrongCheckDigit } from '@/domain/barcode';
+import { CHECK_DIGIT_HINT } from '@/domain/labels';
 import { itemDraftSchema } from '@/domain/validation';
 import { spacing } from '@/theme';
 
@@ -53,6 +54,7 @@ export function ManualCodeForm({
       <TextField
         label={label}
         icon="barcode-outline"
+        placeholder="Code under the bars"
         variant="mono"
         // Code 128 can contain letters, so a number pad is not enough.
         keyboardType="numbers-and-punctuation"
@@ -62,11 +64,7 @@ export function ManualCodeForm({
         autoFocus={autoFocus}
         value={text}
         error={errorMessage}
-        hint={
-          hasWrongCheckDigit(text)
-            ? 'The last digit does not match the others. Check for a typo.'
-            : undefined
-        }
+        hint={hasWrongCheckDigit(text) ? CHECK_DIGIT_HINT : undefined}
         onChangeText={nextText => {
           setText(nextText);
           setErrorMessage(undefined);
