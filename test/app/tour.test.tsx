@@ -115,7 +115,7 @@ describe('demos', () => {
   it('lowers the quantity of an example item', async () => {
     await openCard('Inventory');
 
-    await pressButton('Use one: Tuna');
+    await pressButton('Use one: Beef stew');
 
     expect(screen.getByText(/^11 cans/)).toBeVisible();
   });
@@ -180,7 +180,7 @@ describe('after every demo was used', () => {
     await renderApp(services);
     for (const demoButton of [
       'Add water',
-      'Use one: Tuna',
+      'Use one: Beef stew',
       'Add child',
       'Play the pattern',
     ]) {

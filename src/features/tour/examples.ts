@@ -42,15 +42,15 @@ export function createExampleItems(today: IsoDate): ItemDraft[] {
       remainingDays: -7,
     },
     {
-      name: 'Tuna',
+      name: 'Beef stew',
       quantity: 12,
       unit: 'cans',
-      kcalPerUnit: 190,
+      kcalPerUnit: 600,
       remainingDays: 9,
     },
     {
       name: 'Rice',
-      quantity: 8,
+      quantity: 20,
       unit: 'kg',
       kcalPerUnit: 3650,
       remainingDays: 700,

@@ -18,10 +18,10 @@ export interface TourCard {
 export const TOUR_CARDS: readonly TourCard[] = [
   {
     featureName: 'Dashboard',
-    title: 'Know how long you’d last',
+    title: 'See how long it lasts',
     description:
-      'See how many days your food and water will last. It all works offline and stays on this phone.',
-    hint: 'Try it: add water and watch the days grow',
+      'Know how many days of food and water you have. It all works offline and stays on this phone.',
+    hint: 'Try it: add water and watch the days',
     Demo: DashboardDemo,
   },
   {
@@ -44,7 +44,7 @@ export const TOUR_CARDS: readonly TourCard[] = [
     featureName: 'SOS',
     title: 'Signal for help',
     description:
-      'Tap SOS on the Dashboard to repeat the signal with your flashlight and vibration until you stop it.',
+      'One tap on the Dashboard repeats SOS with your flashlight and vibration until you stop it.',
     hint: 'Try it: the flashlight stays off here',
     Demo: SosDemo,
   },
@@ -52,7 +52,7 @@ export const TOUR_CARDS: readonly TourCard[] = [
     featureName: 'Guides',
     title: 'Know what to do',
     description:
-      'Short first-aid and survival steps are built in, so they open with no signal.',
+      'Short, clear steps for first aid and survival are built in, so they open even with no signal.',
     hint: 'Try it: type “burn” or “not breathing”',
     Demo: GuidesDemo,
   },

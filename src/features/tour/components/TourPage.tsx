@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -6,23 +7,36 @@ import { sizes, spacing } from '@/theme';
 
 import type { TourCard } from '../tourCards';
 
+/** Every demo gets this height, so that the frame and the title stay in position between cards. */
+const DEMO_MIN_HEIGHT = 304;
+/** Below this page height, the text fits only without its overline and margins. */
+const COMPACT_PAGE_HEIGHT = 500;
+
 interface TourPageProps {
   card: TourCard;
   isActive: boolean;
 }
 
-export function TourPage({
-  card: { featureName, title, description, hint, Demo },
-  isActive,
-}: TourPageProps) {
+export function TourPage({ card, isActive }: TourPageProps) {
+  const { featureName, title, description, hint, Demo } = card;
+  const [isCompact, setIsCompact] = useState(false);
+
   return (
-    <View aria-hidden={!isActive} style={styles.page}>
+    <View
+      aria-hidden={!isActive}
+      onLayout={event =>
+        setIsCompact(event.nativeEvent.layout.height < COMPACT_PAGE_HEIGHT)
+      }
+      style={styles.page}
+    >
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        <Card isAccented style={styles.demo}>
-          <Demo isActive={isActive} />
+        <Card isAccented style={styles.card}>
+          <View style={styles.demo}>
+            <Demo isActive={isActive} />
+          </View>
           <AppText
             variant="caption"
             color="primary"
@@ -32,10 +46,12 @@ export function TourPage({
             {hint}
           </AppText>
         </Card>
-        <View style={styles.text}>
-          <AppText variant="overline" color="textMuted" align="center">
-            {featureName}
-          </AppText>
+        <View style={isCompact ? styles.compactText : styles.text}>
+          {!isCompact && (
+            <AppText variant="overline" color="textMuted" align="center">
+              {featureName}
+            </AppText>
+          )}
           <AppText
             role="heading"
             variant="heading"
@@ -55,10 +71,22 @@ const styles = StyleSheet.create({
   page: { flex: 1 },
   content: {
     flexGrow: 1,
-    justifyContent: 'space-evenly',
-    gap: spacing.md,
+    justifyContent: 'center',
     paddingHorizontal: sizes.gutter,
   },
-  demo: { gap: spacing.md, paddingBottom: spacing.md, overflow: 'hidden' },
-  text: { gap: spacing.xs },
+  card: {
+    minHeight: DEMO_MIN_HEIGHT,
+    gap: spacing.md,
+    paddingBottom: spacing.md,
+    overflow: 'hidden',
+  },
+  demo: { flexGrow: 1, gap: spacing.md },
+  text: {
+    alignSelf: 'center',
+    maxWidth: 310,
+    gap: spacing.sm,
+    paddingTop: spacing.xxl,
+    paddingBottom: spacing.lg,
+  },
+  compactText: { gap: spacing.xs, paddingTop: spacing.md },
 });
