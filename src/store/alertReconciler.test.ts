@@ -151,6 +151,22 @@ it('uses inexact alarms while exact ones are not permitted', async () => {
   ]);
 });
 
+it.each([
+  ['09:30', ['expiry-2027-05-31', 'expiry-2027-06-30']],
+  ['10:01', ['expiry-2027-06-30']],
+])(
+  'keeps an overdue inexact alarm for one hour (at %s)',
+  async (time, expectedIds) => {
+    notifications.state.setState({ isExact: false });
+    await reconcileAlerts();
+
+    jest.setSystemTime(new Date(`2027-05-31T${time}`));
+    await reconcileAlerts();
+
+    expect(getPendingIds()).toEqual(expectedIds);
+  },
+);
+
 it('upgrades to exact alarms once they are permitted', async () => {
   notifications.state.setState({ isExact: false });
   await reconcileAlerts();

@@ -8,6 +8,8 @@ import type {
   NotificationSettings,
 } from '@/services/notifications';
 
+const MAX_INEXACT_DELAY_MS = 3_600_000;
+
 export interface AlertReconcilerOptions {
   notifications: Notifications;
   /** Returns null while the stored items are not loaded. */
@@ -54,9 +56,12 @@ export function createAlertReconciler({
     }
 
     const pendingIds = await notifications.getPendingIds();
+    const now = Date.now();
+    // An inexact alarm that is overdue can still fire, so it is not stale yet.
+    const scheduleStart = settings.isExact ? now : now - MAX_INEXACT_DELAY_MS;
     const alerts =
       settings.permission === 'granted'
-        ? buildAlertSchedule(items, new Date())
+        ? buildAlertSchedule(items, new Date(scheduleStart))
         : [];
 
     // Cancelling first keeps the pending count within the platform limit.
@@ -66,7 +71,7 @@ export function createAlertReconciler({
     if (staleIds.length > 0) {
       await notifications.cancelPending(staleIds);
     }
-    for (const alert of alerts) {
+    for (const alert of alerts.filter(({ timestamp }) => timestamp > now)) {
       const isPending = pendingIds.includes(alert.id);
       await registerAlert(alert, settings.isExact, isPending).catch(
         console.warn,
