@@ -78,6 +78,14 @@ it('imports the photos of a zip with a wrapping directory', async () => {
   expect(readHousehold(phone).items[0].photos).toEqual(['first', 'second']);
 });
 
+it('imports a zip whose photo directory is empty', async () => {
+  const zip = createZip({ 'backup.json': createBackupText(), 'photos/': '' });
+
+  const result = await importFile(await createPhone(), zip, 'replace');
+
+  expect(result?.missingPhotoCount).toBe(0);
+});
+
 it('imports an item whose photo is missing, and counts the photo', async () => {
   const zip = createZip({ 'backup.json': backupText, 'photos/b.jpg': 'b' });
 

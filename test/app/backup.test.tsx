@@ -89,8 +89,8 @@ describe('import', () => {
   });
 
   it.each([
-    'Merge, You will have 3 items and 8 squad members',
-    'Replace, You will have 2 items and 4 squad members',
+    'Merge, Result: 3 items, 8 members',
+    'Replace, Result: 2 items, 4 members',
   ])('offers "%s"', async name => {
     await pickFile(phoneData, backupText);
 

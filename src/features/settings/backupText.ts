@@ -15,6 +15,10 @@ export function formatCounts(counts: HouseholdCounts): string {
   return `${formatCount(counts.itemCount, 'item')} and ${formatCount(counts.memberCount, 'squad member')}`;
 }
 
+export function describeResult(counts: HouseholdCounts): string {
+  return `Result: ${formatCount(counts.itemCount, 'item')}, ${formatCount(counts.memberCount, 'member')}`;
+}
+
 export function hasRecords(counts: HouseholdCounts): boolean {
   return counts.itemCount + counts.memberCount > 0;
 }
@@ -33,10 +37,15 @@ export function describeMerge({ merge, memberCount }: Phone): string {
   if (addedItemCount + updatedItemCount + addedMemberCount === 0) {
     return 'This phone already has everything in the backup. Nothing will change.';
   }
-  const itemChanges = `Adds ${formatCount(addedItemCount, 'item')} and updates ${formatCount(updatedItemCount, 'item')}.`;
-  return addedMemberCount > 0 && memberCount > 0
-    ? `${itemChanges} Your squad grows from ${memberCount} to ${merge.memberCount}: check that nobody is counted twice.`
-    : `${itemChanges} Your settings stay as they are.`;
+  const sentences = [
+    addedItemCount > 0 && `Adds ${formatCount(addedItemCount, 'item')}.`,
+    updatedItemCount > 0 &&
+      `Updates ${formatCount(updatedItemCount, 'item')} that the backup has a newer version of.`,
+    addedMemberCount > 0 && memberCount > 0
+      ? `Your squad grows from ${memberCount} to ${merge.memberCount}: check that nobody is counted twice.`
+      : 'Your settings stay as they are.',
+  ];
+  return sentences.filter(Boolean).join(' ');
 }
 
 export function describeReplacement(phone: Phone | null): string {

@@ -16,8 +16,8 @@ import {
   describeMerge,
   describeMissingPhotos,
   describeReplacement,
+  describeResult,
   formatBackupDate,
-  formatCounts,
   hasRecords,
 } from '../backupText';
 
@@ -42,9 +42,7 @@ function ModeRow({ mode, result, selectedMode, onSelect }: ModeRowProps) {
       aria-checked={isSelected}
       icon={mode === 'merge' ? 'git-merge-outline' : 'swap-horizontal-outline'}
       title={MODE_LABELS[mode]}
-      subtitle={
-        result ? `You will have ${formatCounts(result)}` : 'Over the limit'
-      }
+      subtitle={result ? describeResult(result) : 'Over the limit'}
       trailing={
         <Icon
           name={isSelected ? 'radio-button-on' : 'radio-button-off'}
