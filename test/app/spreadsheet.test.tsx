@@ -178,7 +178,7 @@ describe('import', () => {
     await openPreview(UNTIDY_CSV);
 
     expect(
-      screen.getByText(/rounded it to “5.00011E\+12”.*Line 3\.$/),
+      screen.getByText(/rounded it to “5.00011E\+12”.*Line 3$/),
     ).toBeOnTheScreen();
   });
 
@@ -208,6 +208,30 @@ describe('import', () => {
     expect(
       screen.getByRole('heading', { name: 'Discard this import?' }),
     ).toBeOnTheScreen();
+  });
+
+  it('shows the mapping of recognised columns on request', async () => {
+    await openPreview('Product,Type,Qty\nRice,Food,1');
+
+    await pressButton(/^All columns recognised/);
+
+    expect(
+      screen.getByRole('button', { name: 'Column Product: Name' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('starts afresh with another file', async () => {
+    const services = await openPreview(AMBIGUOUS_CSV);
+    services.documents.queueDocument({
+      name: 'other.csv',
+      bytes: Buffer.from(PLAIN_CSV),
+    });
+
+    await pressButton('Choose another file');
+
+    expect(
+      screen.getByRole('button', { name: 'Import 6 items' }),
+    ).toBeEnabled();
   });
 
   it('says how to save a workbook as CSV', async () => {

@@ -16,7 +16,7 @@ import {
 import { getColumnLabel } from '@/domain/csv/sourceRows';
 import type { ColumnMapping, CsvField, CsvTable } from '@/domain/csv/types';
 import { formatCount } from '@/domain/formatting';
-import { spacing } from '@/theme';
+import { COMPACT_MAX_FONT_SCALE, spacing } from '@/theme';
 
 const NOT_IMPORTED = 'Not imported';
 
@@ -97,6 +97,7 @@ export function ColumnSection({
                   <View style={styles.field}>
                     <AppText
                       variant="label"
+                      maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
                       align="right"
                       color={column.field ? 'primary' : 'textMuted'}
                       style={styles.fieldLabel}
@@ -114,13 +115,7 @@ export function ColumnSection({
           <ListRow
             icon="checkmark-outline"
             title="All columns recognised"
-            subtitle={columns
-              .map(({ label, field }) =>
-                field && FIELD_HEADINGS[field] !== label
-                  ? `${label} as ${FIELD_HEADINGS[field]}`
-                  : label,
-              )
-              .join(', ')}
+            subtitle="Check or change them"
             onPress={() => setIsExpanded(true)}
           />
         )}

@@ -1,6 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 
+import { IconButton } from '@/components/IconButton';
 import { useOverlays } from '@/components/overlay/useOverlays';
 import { Screen } from '@/components/Screen';
 import { BackButton, ScreenHeader } from '@/components/ScreenHeader';
@@ -93,15 +94,23 @@ export function ImportPreview({
 
   return (
     <Screen
-      header={<ScreenHeader title="Import preview" left={<BackButton />} />}
+      header={
+        <ScreenHeader
+          title="Import preview"
+          left={<BackButton />}
+          right={
+            <IconButton
+              icon="folder-open-outline"
+              label="Choose another file"
+              onPress={() => leavePreview(onChangeFile)}
+            />
+          }
+        />
+      }
       footer={<ImportFooter preview={preview} onImport={submitImport} />}
     >
       <PreviewList preview={preview}>
-        <ImportSummary
-          spreadsheet={spreadsheet}
-          preview={preview}
-          onChangeFile={() => leavePreview(onChangeFile)}
-        />
+        <ImportSummary spreadsheet={spreadsheet} preview={preview} />
         <ColumnSection
           table={spreadsheet.table}
           mapping={preview.answers.mapping ?? preview.result.mapping}

@@ -2,8 +2,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
-import { IconCircle } from '@/components/IconCircle';
-import { LinkButton } from '@/components/LinkButton';
 import { StatRow } from '@/components/StatRow';
 import { formatCount, formatNumber } from '@/domain/formatting';
 import type { Spreadsheet } from '@/store/spreadsheetImport';
@@ -11,42 +9,44 @@ import { spacing } from '@/theme';
 
 import type { ImportPreviewState } from './useImportPreview';
 
+/** Four large digits do not fit a third of a 320 pt screen. */
+const MAX_LARGE_FIGURE = 999;
+
 interface ImportSummaryProps {
   spreadsheet: Spreadsheet;
   preview: ImportPreviewState;
-  onChangeFile(): void;
 }
 
 export function ImportSummary({
   spreadsheet,
   preview: { result, plan },
-  onChangeFile,
 }: ImportSummaryProps) {
+  const rowCount = spreadsheet.table.records.length;
   const counts: [number, string][] = [
     [plan.rowsToImport.length, 'to import'],
     result.pendingRowCount > 0
-      ? [result.pendingRowCount, 'need answers']
+      ? [result.pendingRowCount, 'waiting']
       : [plan.matchedRows.length, 'already here'],
     [result.rejectedRows.length, 'not imported'],
   ];
 
   return (
     <Card isAccented style={styles.card}>
-      <View style={styles.file}>
-        <IconCircle name="grid-outline" />
-        <View style={styles.fileText}>
-          <AppText variant="title" numberOfLines={2}>
-            {spreadsheet.fileName}
-          </AppText>
-          <AppText variant="caption" color="textMuted">
-            {formatCount(spreadsheet.table.records.length, 'row')} · nothing
-            saved yet
-          </AppText>
-        </View>
-        <LinkButton label="Change file" onPress={onChangeFile} />
+      <View>
+        <AppText variant="title" align="center" maxFontSizeMultiplier={1.6}>
+          {spreadsheet.fileName}
+        </AppText>
+        <AppText
+          variant="caption"
+          color="textMuted"
+          align="center"
+          maxFontSizeMultiplier={1.6}
+        >
+          {formatCount(rowCount, 'row')} · nothing saved yet
+        </AppText>
       </View>
       <StatRow
-        isLarge
+        isLarge={rowCount <= MAX_LARGE_FIGURE}
         stats={counts.map(([count, label]) => ({
           value: formatNumber(count),
           label,
@@ -57,7 +57,5 @@ export function ImportSummary({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md },
-  file: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  fileText: { flex: 1 },
+  card: { gap: spacing.md, paddingHorizontal: spacing.sm },
 });

@@ -17,7 +17,7 @@ export function MatchQuestion({ preview }: { preview: ImportPreviewState }) {
   return (
     <QuestionCard
       title={`${formatCount(lineNumbers.length, 'row matches an item', 'rows match items')} you already have`}
-      detail={`Same name or barcode, and same expiry date. ${formatLineNumbers(lineNumbers)}. The items you have stay as they are.`}
+      detail={`Same name or barcode, and same expiry date. The items you have stay as they are.\n${formatLineNumbers(lineNumbers)}`}
       choices={CHOICES}
       answer={preview.includesMatches}
       onAnswer={preview.setIncludesMatches}

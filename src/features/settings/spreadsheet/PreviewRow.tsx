@@ -8,6 +8,7 @@ import { formatDate, formatNumber } from '@/domain/formatting';
 import { CATEGORY_LABELS } from '@/domain/labels';
 import { CATEGORIES, type Category, type ItemDraft } from '@/domain/model';
 import { formatQuantity } from '@/domain/units';
+import { COMPACT_MAX_FONT_SCALE } from '@/theme';
 
 import { NOTICE_TEXTS } from './noticeText';
 
@@ -19,7 +20,11 @@ const CATEGORY_CHOICES = CATEGORIES.map(value => ({
 
 function LineNumber({ value }: { value: number }) {
   return (
-    <AppText variant="small" color="textMuted">
+    <AppText
+      variant="small"
+      maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+      color="textMuted"
+    >
       Line {value}
     </AppText>
   );

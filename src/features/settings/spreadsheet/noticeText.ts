@@ -90,5 +90,5 @@ export function describeNotice({
   lineNumbers,
 }: NoticeGroup): string {
   const cell = `“${truncateCell(example.text)}”`;
-  return `${NOTICE_TEXTS[kind].describe(cell, example.draft)} ${formatLineNumbers(lineNumbers)}.`;
+  return `${NOTICE_TEXTS[kind].describe(cell, example.draft)}\n${formatLineNumbers(lineNumbers)}`;
 }
