@@ -14,7 +14,7 @@ it.each([
   [11_100, '3 h 5 min ago'],
   [86_400, '1 day ago'],
   [259_200, '3 days ago'],
-  [-3600, 'age unknown'],
+  [-3600, 'at an unknown time'],
 ])('formats an age of %d s as "%s"', (ageSeconds, expected) => {
   const fix = createFix();
 

@@ -7,7 +7,7 @@ import { getFixAgeMs, MAX_LIVE_AGE_MS } from './position';
 const MAX_UNSTATED_ACCURACY_M = 100;
 
 const timeFormat = new Intl.DateTimeFormat(undefined, {
-  hour: 'numeric',
+  hour: '2-digit',
   minute: '2-digit',
   second: '2-digit',
 });
@@ -20,7 +20,7 @@ export function formatFixTime(fix: LocationFix): string {
 export function formatFixAge(fix: LocationFix, now: number): string {
   const ageMs = getFixAgeMs(fix, now);
   if (ageMs < -MAX_LIVE_AGE_MS) {
-    return 'age unknown';
+    return 'at an unknown time';
   }
   const seconds = Math.max(0, Math.floor(ageMs / 1000));
   const minutes = Math.floor(seconds / 60);

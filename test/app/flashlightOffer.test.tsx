@@ -26,7 +26,7 @@ it('requests camera permission when accepted', async () => {
   const services = createSeededServices();
   await renderApp(services);
 
-  await pressButton('Allow camera');
+  await pressButton('Allow');
 
   expect(services.camera.state.getState().permission).toBe('granted');
 });

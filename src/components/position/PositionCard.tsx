@@ -94,7 +94,7 @@ export function PositionCard() {
         </>
       )}
       {listNotices(position).map(kind => (
-        <PositionNotice key={kind} kind={kind} />
+        <PositionNotice key={kind} kind={kind} hasDivider={fix !== null} />
       ))}
     </Card>
   );

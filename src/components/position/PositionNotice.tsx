@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { PositionStatus } from '@/domain/position';
 import { useSensors } from '@/hooks/SensorProvider';
 import { useServices } from '@/hooks/useAppStore';
-import { spacing } from '@/theme';
+import { colors, spacing } from '@/theme';
 
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -11,6 +11,11 @@ import type { IconName } from '../Icon';
 import { IconCircle } from '../IconCircle';
 
 export type NoticeKind = Exclude<PositionStatus, 'live'> | 'approximate';
+
+interface PositionNoticeProps {
+  kind: NoticeKind;
+  hasDivider: boolean;
+}
 
 interface Notice {
   icon: IconName;
@@ -36,7 +41,7 @@ function useNotice(kind: NoticeKind): Notice {
     },
     switchedOff: {
       icon: 'location-outline',
-      title: 'Location is switched off on this phone',
+      title: 'Location is switched off',
       action: {
         label: 'Open location settings',
         onPress: linking.openLocationSettings,
@@ -66,10 +71,10 @@ function useNotice(kind: NoticeKind): Notice {
 }
 
 /** Says why there is no precise, live position, and offers the remedy. */
-export function PositionNotice({ kind }: { kind: NoticeKind }) {
+export function PositionNotice({ kind, hasDivider }: PositionNoticeProps) {
   const { icon, title, hint, action } = useNotice(kind);
   return (
-    <View style={styles.notice}>
+    <View style={[styles.notice, hasDivider && styles.divider]}>
       <View style={styles.row}>
         <IconCircle name={icon} />
         <View aria-live="polite" style={styles.text}>
@@ -88,6 +93,12 @@ export function PositionNotice({ kind }: { kind: NoticeKind }) {
 
 const styles = StyleSheet.create({
   notice: { gap: spacing.md, paddingTop: spacing.xs },
+  divider: {
+    marginTop: spacing.xs,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1, gap: 2 },
 });

@@ -56,12 +56,8 @@ export function FlashlightOffer() {
         </View>
       </View>
       <ButtonRow>
-        <Button variant="text" label="Not now" onPress={closeOffer} />
-        <Button
-          variant="secondary"
-          label="Allow camera"
-          onPress={acceptOffer}
-        />
+        <Button variant="secondary" label="Not now" onPress={closeOffer} />
+        <Button label="Allow" onPress={acceptOffer} />
       </ButtonRow>
     </Card>
   );

@@ -33,6 +33,7 @@ export function ToolTile({
         color={isPrimary ? 'onPrimary' : 'text'}
         align="center"
         maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        style={styles.label}
       >
         {label}
       </AppText>
@@ -51,6 +52,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     borderRadius: radius.card,
   },
+  label: { paddingHorizontal: 2, letterSpacing: -0.2 },
   primary: {
     gap: 2,
     borderColor: colors.primary,

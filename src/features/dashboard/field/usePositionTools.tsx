@@ -46,11 +46,7 @@ export function usePositionTools(): PositionTools {
   function copySnapshot({ fix, isLive }: PositionSnapshot): void {
     clipboard.copyText(buildClipboardText(fix, format, isLive));
     haptics.playTap();
-    showToast(
-      isLive
-        ? 'Coordinates copied'
-        : `Last known position copied (${formatFixAge(fix, Date.now())})`,
-    );
+    showToast(isLive ? 'Coordinates copied' : 'Last known position copied');
   }
 
   /** A dialog, because the map app would cover a toast before it is read. */

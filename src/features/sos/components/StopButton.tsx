@@ -43,8 +43,8 @@ export function StopButton({ onPress }: { onPress(): void }) {
 
 const styles = StyleSheet.create({
   area: {
-    flex: 1,
-    minHeight: MIN_RING_SIZE,
+    flexGrow: 1,
+    flexBasis: MIN_RING_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
   },
