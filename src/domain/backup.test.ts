@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import {
   createBackupText,
   createHousehold,
@@ -46,6 +48,13 @@ describe('decodeBackupText', () => {
 });
 
 describe('parseBackup accepts', () => {
+  it('the example in docs/backup-format.md', async () => {
+    const page = readFileSync('docs/backup-format.md', 'utf8');
+    const example = page.split('```json')[1].split('```')[0];
+
+    expect(await parseBackup(example)).toEqual(JSON.parse(example));
+  });
+
   it('a file that starts with a byte order mark', async () => {
     const backup = await parseBackup(`\uFEFF${createBackupText()}`);
 
