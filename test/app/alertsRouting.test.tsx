@@ -104,6 +104,7 @@ describe('during SOS', () => {
   });
 
   it('opens the item after Stop', async () => {
+    await advanceTime(1000);
     await pressButton(/^Stop/);
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Aspirin');

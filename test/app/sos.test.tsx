@@ -72,6 +72,14 @@ describe('signal', () => {
     expect(services.camera.state.getState().isTorchLit).toBe(false);
   });
 
+  it('keeps signalling when the second tap of a double tap hits Stop', async () => {
+    const services = await startSos();
+
+    await pressButton('Stop');
+
+    expect(getOutputs(services)).toEqual([true, true]);
+  });
+
   it('highlights the symbol that is being sent', async () => {
     await startSos();
 
@@ -86,6 +94,7 @@ describe('signal', () => {
     const { keepAwake } = await startSos();
     expect(keepAwake.state.getState().holderCount).toBe(1);
 
+    await advanceTime(MID_DASH_MS);
     await pressButton('Stop');
 
     expect(keepAwake.state.getState().holderCount).toBe(0);
@@ -289,6 +298,7 @@ describe('after a failure', () => {
     await startSos(services);
 
     await pressButton(/^Coordinates/);
+    await advanceTime(MID_DASH_MS);
     await pressButton('Stop');
 
     expect(services.storage.state.getState().writeCount).toBe(0);

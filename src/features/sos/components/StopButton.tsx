@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -8,10 +8,18 @@ import { colors, radius, spacing } from '@/theme';
 const MIN_RING_SIZE = 148;
 const MAX_RING_SIZE = 260;
 const RING_GAP_RATIO = 0.07;
+/** Stop appears under the finger that opened SOS, so a double tap must not reach it. */
+const DOUBLE_TAP_TIMEOUT_MS = 400;
 
 /** As large as the free height allows. */
 export function StopButton({ onPress }: { onPress(): void }) {
   const [ringSize, setRingSize] = useState(MIN_RING_SIZE);
+  const [isEnabled, setIsEnabled] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsEnabled(true), DOUBLE_TAP_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   function fitRing({ nativeEvent }: LayoutChangeEvent): void {
     setRingSize(Math.min(nativeEvent.layout.height, MAX_RING_SIZE));
@@ -28,6 +36,7 @@ export function StopButton({ onPress }: { onPress(): void }) {
         <Touchable
           aria-label="Stop"
           accessibilityHint="Ends the SOS signal"
+          disabled={!isEnabled}
           onPress={() => onPress()}
           style={styles.button}
         >
