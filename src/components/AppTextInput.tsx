@@ -1,7 +1,13 @@
 import type { Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
-import { colors, sizes, typography, type TextVariant } from '@/theme';
+import {
+  colors,
+  CONTROL_MAX_FONT_SCALE,
+  sizes,
+  typography,
+  type TextVariant,
+} from '@/theme';
 
 export interface AppTextInputProps extends TextInputProps {
   variant?: TextVariant;
@@ -21,7 +27,7 @@ export function AppTextInput({
       keyboardAppearance="dark"
       placeholderTextColor={colors.textMuted}
       selectionColor={colors.primary}
-      maxFontSizeMultiplier={1.6}
+      maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
       {...inputProps}
       style={[styles.input, { fontFamily, fontSize }, style]}
     />

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radius, spacing } from '@/theme';
+import { colors, CONTROL_MAX_FONT_SCALE, radius, spacing } from '@/theme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -34,7 +34,7 @@ export function Banner({
       <Icon name={icon} size={20} color={tone} />
       <AppText
         variant="caption"
-        maxFontSizeMultiplier={1.6}
+        maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
         style={styles.message}
       >
         {message}

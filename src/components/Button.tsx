@@ -6,7 +6,13 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { colors, radius, spacing, type ColorName } from '@/theme';
+import {
+  colors,
+  CONTROL_MAX_FONT_SCALE,
+  radius,
+  spacing,
+  type ColorName,
+} from '@/theme';
 
 import { AppText } from './AppText';
 import { IsInButtonRowContext } from './ButtonRow';
@@ -66,7 +72,7 @@ export function Button({
         variant="title"
         color={labelColor}
         align="center"
-        maxFontSizeMultiplier={1.6}
+        maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
         style={styles.label}
       >
         {label}

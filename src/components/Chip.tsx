@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radius, spacing } from '@/theme';
+import { colors, CONTROL_MAX_FONT_SCALE, radius, spacing } from '@/theme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -31,7 +31,7 @@ export function Chip({
           variant="label"
           color={contentColor}
           numberOfLines={1}
-          maxFontSizeMultiplier={1.6}
+          maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
         >
           {label}
         </AppText>

@@ -4,6 +4,7 @@ import { STOCK_STATUS_LABELS } from '@/domain/labels';
 import type { IsoDate, ItemDraft } from '@/domain/model';
 import { isMissingSupplyData } from '@/domain/survivalEstimate';
 import { formatQuantity } from '@/domain/units';
+import { CONTROL_MAX_FONT_SCALE } from '@/theme';
 
 import { AppText } from './AppText';
 import { CATEGORY_ICONS } from './iconNames';
@@ -61,7 +62,7 @@ export function ItemRow({
             <AppText
               variant="caption"
               color="primary"
-              maxFontSizeMultiplier={1.6}
+              maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
             >
               {`\n${hint}`}
             </AppText>

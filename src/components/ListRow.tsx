@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, spacing } from '@/theme';
+import { colors, CONTROL_MAX_FONT_SCALE, spacing } from '@/theme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -54,7 +54,7 @@ export function ListRow({
         <AppText
           variant="title"
           color={tone === 'danger' ? 'danger' : 'text'}
-          maxFontSizeMultiplier={1.6}
+          maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
         >
           {title}
         </AppText>
@@ -62,7 +62,7 @@ export function ListRow({
           <AppText
             variant="caption"
             color="textMuted"
-            maxFontSizeMultiplier={1.6}
+            maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
           >
             {subtitle}
           </AppText>

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { colors, spacing } from '@/theme';
+import { colors, CONTROL_MAX_FONT_SCALE, spacing } from '@/theme';
 
 import { AppText } from './AppText';
 
@@ -32,7 +32,7 @@ export function StatRow({ stats, isLarge = false }: StatRowProps) {
             variant="caption"
             color="textMuted"
             align="center"
-            maxFontSizeMultiplier={1.6}
+            maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
           >
             {label}
           </AppText>

@@ -6,7 +6,13 @@ import Toast, {
   type ToastConfigParams,
 } from 'react-native-toast-message';
 
-import { colors, radius, sizes, spacing } from '@/theme';
+import {
+  colors,
+  CONTROL_MAX_FONT_SCALE,
+  radius,
+  sizes,
+  spacing,
+} from '@/theme';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -44,7 +50,7 @@ function ToastCard({
       />
       <AppText
         variant="label"
-        maxFontSizeMultiplier={1.6}
+        maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
         style={styles.message}
       >
         {text1}

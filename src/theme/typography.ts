@@ -72,3 +72,6 @@ export function getMaxFontScale(variant: TextVariant): number {
 
 /** The limit for text in a bar, a tile or a badge, whose width cannot grow. */
 export const COMPACT_MAX_FONT_SCALE = 1.3;
+
+/** The limit for text in a row, a button or an input, which shares its line with controls. */
+export const CONTROL_MAX_FONT_SCALE = 1.6;

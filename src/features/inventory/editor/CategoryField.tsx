@@ -11,7 +11,7 @@ import { setCategory } from '@/domain/itemForm/changes';
 import type { ItemFormValues } from '@/domain/itemForm/values';
 import { CATEGORY_LABELS } from '@/domain/labels';
 import { CATEGORIES } from '@/domain/model';
-import { colors, radius, spacing } from '@/theme';
+import { colors, CONTROL_MAX_FONT_SCALE, radius, spacing } from '@/theme';
 
 import { useFormChange } from './itemForm';
 
@@ -44,7 +44,7 @@ export function CategoryField({ isUnitChosen }: { isUnitChosen: boolean }) {
               <AppText
                 variant="small"
                 color={color}
-                maxFontSizeMultiplier={1.6}
+                maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
               >
                 {CATEGORY_LABELS[category]}
               </AppText>

@@ -14,7 +14,7 @@ import type { ItemFormValues } from '@/domain/itemForm/values';
 import type { IsoDate } from '@/domain/model';
 import { useServices } from '@/hooks/useAppStore';
 import { useToday } from '@/hooks/useToday';
-import { colors, radius, spacing } from '@/theme';
+import { colors, CONTROL_MAX_FONT_SCALE, radius, spacing } from '@/theme';
 
 import { FieldRow, useFieldWidth } from './FieldRow';
 import { FormTextField } from './FormTextField';
@@ -67,7 +67,7 @@ export function ExpiryFields({
           >
             <AppText
               color={isAwaitingDate ? 'primary' : 'text'}
-              maxFontSizeMultiplier={1.6}
+              maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
             >
               {text}
             </AppText>

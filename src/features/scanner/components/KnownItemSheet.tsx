@@ -9,6 +9,7 @@ import { findBatchToUse, sortBatches } from '@/domain/barcodeBatches';
 import { formatCount } from '@/domain/formatting';
 import type { Item } from '@/domain/model';
 import { useToday } from '@/hooks/useToday';
+import { CONTROL_MAX_FONT_SCALE } from '@/theme';
 
 /** More rows would push the buttons off a small screen. */
 const MAX_LISTED_BATCHES = 3;
@@ -71,7 +72,7 @@ export function KnownItemSheet({ batches, onClose }: KnownItemSheetProps) {
         <AppText
           variant="caption"
           color="textMuted"
-          maxFontSizeMultiplier={1.6}
+          maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
         >
           {hint}
         </AppText>

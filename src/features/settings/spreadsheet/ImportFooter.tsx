@@ -3,6 +3,7 @@ import { Button } from '@/components/Button';
 import type { ImportBlocker } from '@/domain/csv/importPlan';
 import { formatCount, formatNumber } from '@/domain/formatting';
 import { MAX_ITEM_COUNT } from '@/domain/limits';
+import { CONTROL_MAX_FONT_SCALE } from '@/theme';
 
 import type { ImportPreviewState } from './useImportPreview';
 
@@ -46,7 +47,7 @@ export function ImportFooter({
           variant="caption"
           align="center"
           color={blocker?.kind === 'itemLimit' ? 'danger' : 'textMuted'}
-          maxFontSizeMultiplier={1.6}
+          maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
         >
           {status}
         </AppText>

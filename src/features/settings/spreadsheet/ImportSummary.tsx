@@ -5,7 +5,7 @@ import { Card } from '@/components/Card';
 import { StatRow } from '@/components/StatRow';
 import { formatCount, formatNumber } from '@/domain/formatting';
 import type { Spreadsheet } from '@/store/spreadsheetImport';
-import { spacing } from '@/theme';
+import { CONTROL_MAX_FONT_SCALE, spacing } from '@/theme';
 
 import type { ImportPreviewState } from './useImportPreview';
 
@@ -33,14 +33,18 @@ export function ImportSummary({
   return (
     <Card isAccented style={styles.card}>
       <View>
-        <AppText variant="title" align="center" maxFontSizeMultiplier={1.6}>
+        <AppText
+          variant="title"
+          align="center"
+          maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+        >
           {spreadsheet.fileName}
         </AppText>
         <AppText
           variant="caption"
           color="textMuted"
           align="center"
-          maxFontSizeMultiplier={1.6}
+          maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
         >
           {formatCount(rowCount, 'row')} · nothing saved yet
         </AppText>

@@ -8,7 +8,7 @@ import { formatDate, formatNumber } from '@/domain/formatting';
 import { CATEGORY_LABELS } from '@/domain/labels';
 import { CATEGORIES, type Category, type ItemDraft } from '@/domain/model';
 import { formatQuantity } from '@/domain/units';
-import { COMPACT_MAX_FONT_SCALE } from '@/theme';
+import { COMPACT_MAX_FONT_SCALE, CONTROL_MAX_FONT_SCALE } from '@/theme';
 
 import { NOTICE_TEXTS } from './noticeText';
 
@@ -87,7 +87,7 @@ export function AcceptedRowView({
             <AppText
               variant="caption"
               color="primary"
-              maxFontSizeMultiplier={1.6}
+              maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
             >
               {`\n${remarks}`}
             </AppText>

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
-import { sizes, spacing } from '@/theme';
+import { CONTROL_MAX_FONT_SCALE, sizes, spacing } from '@/theme';
 
 import type { TourCard } from '../tourCards';
 
@@ -41,7 +41,7 @@ export function TourPage({ card, isActive }: TourPageProps) {
             variant="caption"
             color="primary"
             align="center"
-            maxFontSizeMultiplier={1.6}
+            maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
           >
             {hint}
           </AppText>
