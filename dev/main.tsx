@@ -51,6 +51,7 @@ async function startPreview(): Promise<void> {
   if (fontScale !== null) {
     emulateFontScale(getElement('app'), Number(fontScale));
   }
+  performance.mark('app-start');
   createRoot(getElement('app')).render(<App services={services} />);
   createRoot(getElement('panel')).render(<DevicePanel services={services} />);
 }
