@@ -15,8 +15,8 @@ function createGuide(title: string, ...keywords: string[]): Guide {
 }
 
 const guides = [
-  createGuide('CPR', 'not breathing'),
-  createGuide('CPR for children', 'baby not breathing'),
+  createGuide('CPR', 'not breathing', 'limp'),
+  createGuide('CPR for children', 'baby not breathing', 'child limp'),
   createGuide('Anaphylaxis', 'anaphylactic shock', "can't breathe"),
   createGuide('Shock', 'pale'),
   createGuide('Burns', 'scald', 'electric shock'),
@@ -91,6 +91,10 @@ describe('searchGuides', () => {
     expect(searchTitles('my baby is not breathing')[0]).toBe(
       'CPR for children',
     );
+  });
+
+  it('completes a "child" keyword with a synonym of child', () => {
+    expect(searchTitles('my daughter is limp')[0]).toBe('CPR for children');
   });
 
   it('searches for a filler word that is the whole query', () => {

@@ -2,16 +2,18 @@ import type { Guide } from './guide';
 import { memoize } from './memoize';
 import { splitQuery } from './searchText';
 
-const GRAMMAR_WORDS = `a about after am an and are be been being by can cannot
-  cant could did do does doesnt dont for from get getting got had has have having
+const GRAMMAR_WORDS = `a about after am an and are at be been being by can cannot
+  cant could did do does doesnt dont feel feels for from get getting got had has have having
   he help her hes him his how i if im in is isnt it its ive just me my need no not
-  of on or our please she shes should so some that the their them there they
-  think this to too treat up very was we were what when where who why will with
-  wont you your`;
+  of old on or our out please she shes should so some that the their them there they
+  still think this to too treat up very was we were what when where who why will with
+  wont year you your`;
 
-const PERSON_WORDS = `adult baby brother child children dad daughter father
-  friend husband infant kid man mom mother mum newborn person sister somebody
-  someone son toddler wife woman`;
+const CHILD_WORDS = `baby boy child children daughter girl infant kid newborn
+  son toddler`;
+
+const PERSON_WORDS = `${CHILD_WORDS} adult brother dad father friend husband man
+  mom mother mum person sister somebody someone wife woman`;
 
 /**
  * Words that select no guide in a query of several words: "child burn" is
@@ -19,6 +21,9 @@ const PERSON_WORDS = `adult baby brother child children dad daughter father
  * is what separates "baby not breathing" from "not breathing".
  */
 const FILLER_WORDS = new Set(splitQuery(`${GRAMMAR_WORDS} ${PERSON_WORDS}`));
+
+/** Each stands for "child" in a keyword, so one keyword covers them all. */
+const CHILD_SYNONYMS = new Set(splitQuery(CHILD_WORDS));
 
 const PUNCTUATION_PATTERN = /[-_.,;:!?"“”()/&+]/g;
 const APOSTROPHE_PATTERN = /['‘’]/g;
@@ -59,10 +64,11 @@ function parseQuery(text: string): Query {
   const words = [...new Set(splitWords(text))];
   const contentWords = words.filter(word => !FILLER_WORDS.has(word));
   const terms = contentWords.length > 0 ? contentWords : words;
-  return {
-    terms: terms.map(removePluralSuffix),
-    fillerWords: new Set(words.filter(word => FILLER_WORDS.has(word))),
-  };
+  const fillerWords = new Set(words.filter(word => FILLER_WORDS.has(word)));
+  if (words.some(word => CHILD_SYNONYMS.has(word))) {
+    fillerWords.add('child');
+  }
+  return { terms: terms.map(removePluralSuffix), fillerWords };
 }
 
 const getGuideIndex = memoize((guide: Guide): GuideIndex => {

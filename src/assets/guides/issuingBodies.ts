@@ -1,6 +1,7 @@
 export const AAP = 'American Academy of Pediatrics';
 export const AHA = 'American Heart Association';
 export const ANAPHYLAXIS_UK = 'Anaphylaxis UK';
+export const ASCIA = 'Australasian Society of Clinical Immunology and Allergy';
 export const CDC = 'US Centers for Disease Control and Prevention';
 export const DHS = 'US Department of Homeland Security';
 export const EPA = 'US Environmental Protection Agency';

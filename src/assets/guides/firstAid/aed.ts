@@ -25,16 +25,16 @@ export const aed: Guide = {
 
 1. **Switch it on** and do what it says.
 2. **Bare the chest and dry it.** Move the person out of standing water. Peel off any medicine patch.
-3. **Stick on the pads:** one high on their right chest, one on their left ribs below the armpit.
-4. **Make sure nobody touches them** while it checks the heart and while it shocks. Press the button if it tells you to.
-5. **Go straight back to CPR.** It checks again about every 2 minutes.
+3. **Stick on the pads:** one high on their right chest, one on their left ribs below the armpit. Keep them off any bulge from an implant.
+4. **Make sure nobody touches the person** while it checks the heart and while it shocks. Press the button if it tells you to.
+5. **Go straight back to CPR,** shock or no shock. It checks again about every 2 minutes.
 
 ![One pad high on their right chest. One on their left ribs, below the armpit.](aed-pads)
 
 ### Under 8 years or 25 kg (55 lb)
 
 - Use child pads if there are any. If not, use the adult pads, even on a baby.
-- If the pads would touch each other, put one on the chest and one on the back.
+- The pads must not touch each other. On a chest too small for both, move one to the back.
 - Between checks, give [CPR for children and infants](guide:cpr-child).
 
 ### Good to know
@@ -45,7 +45,7 @@ A damp or metal surface is safe.
 
 - Do not take the pads off once they are on.
 - Do not put a pad over the bulge of a pacemaker or other implant.
-- Do not use child pads on anyone older or bigger.
-- Do not hold back from using it on a child because it has only adult pads.
+- Do not use child pads on an adult, or on a child who has reached 8 years or 25 kg (55 lb).
+- Do not wait for child pads. If it has only adult pads, use those.
 `,
 };

@@ -35,6 +35,8 @@ export const anaphylaxis: Guide = {
     'nut',
     'shellfish',
     'hives',
+    'anaphalaxis',
+    'anaphylaxsis',
   ],
   sources: [ANAPHYLAXIS_UK, NHS],
   body: `
@@ -46,8 +48,10 @@ export const anaphylaxis: Guide = {
 2. **Press it into the outer thigh,** through clothes if need be. Hold it there for as long as its label says.
 3. **Call, and note the time.**
 4. **Lay them flat with legs raised.** If breathing is hard, prop them up briefly. If pregnant, lay them on their left side.
-5. **No better after 5 minutes?** Give a second dose.
+5. **No better after 5 minutes?** Give a second dose, from another injector.
 6. **They must go to hospital,** even if they feel well. The reaction can come back.
+
+> **No injector?** Call at once, say "anaphylaxis", and lay them down as in step 4.
 
 If they stop responding and are not breathing normally, start [adult CPR](guide:cpr-adult) or [child CPR](guide:cpr-child).
 

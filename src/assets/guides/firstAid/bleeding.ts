@@ -33,6 +33,12 @@ export const bleeding: Guide = {
     'wound packing',
     'stop the bleed',
     "won't stop bleeding",
+    'torniquet',
+    'turniquet',
+    'bleading',
+    'glass in leg',
+    'glass in arm',
+    'glass in foot',
   ],
   sources: [AHA, RED_CROSS, FEMA, DHS],
   body: `
@@ -40,7 +46,7 @@ export const bleeding: Guide = {
 
 ## Do this now
 
-1. **Press hard, right on the wound,** with a cloth or your hands. Keep pressing.
+1. **Press hard, right on the wound,** with a cloth or your hands. Keep pressing. If something is stuck in it, leave it in and press around it.
 2. **Arm or leg still bleeding heavily?** Put on a [tourniquet](#tourniquet).
 3. **Groin or shoulder?** A tourniquet cannot go there. Pack the wound tightly with gauze or cloth, and keep pressing.
 4. **Lay them down and keep them warm.** Watch for [shock](guide:shock).

@@ -33,6 +33,10 @@ export const burns: Guide = {
     'sunburn',
     'cling film',
     'plastic wrap',
+    'touched hot stove',
+    'hot pan',
+    'hand on fire',
+    'hair on fire',
   ],
   sources: [NHS],
   body: `
@@ -40,15 +44,18 @@ export const burns: Guide = {
 
 ## Do this now
 
-1. **Cool it under cool running water for 20 minutes,** once it is safe. Brush off any dry chemical first.
-2. **Take off jewellery and clothing** near the burn, unless stuck to it.
-3. **Keep the rest of the body warm** while you cool the burn.
-4. **Lay cling film (plastic wrap) on top,** loosely. Not on the face.
-5. **Get medical advice for any burn on a child.**
+1. **Make it safe.** Electricity: power off before you touch them. Clothes alight: stop, drop and roll. Dry chemical: brush it off.
+2. **Cool it under cool running water for 20 minutes,** starting at once.
+3. **Take off jewellery and clothing** near the burn, unless stuck to it.
+4. **Keep the rest of the body warm** while you cool the burn.
+5. **After cooling, lay cling film (plastic wrap) on top,** loosely. Not on the face.
+6. **Get medical advice for any burn on a child.**
+
+> **Electric shock from a power line or rail?** Keep well away and call. Once the power is off, start [CPR](guide:cpr-adult) if they do not respond and are not breathing normally.
 
 ### Chemical burns
 
-Brush off any powder first. Then rinse for 20 minutes or longer. For a splash in the eye, see [Poisoning](guide:poisoning).
+Brush off any powder first. Then rinse with water for 20 minutes or longer. For a splash in the eye, see [Poisoning](guide:poisoning).
 
 ## Do not
 

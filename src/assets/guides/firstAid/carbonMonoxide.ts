@@ -27,6 +27,8 @@ export const carbonMonoxide: Guide = {
     'dizzy',
     'dizziness',
     'nausea',
+    'generator in garage',
+    'generator fumes',
   ],
   sources: [EPA, FEMA],
   body: `
@@ -45,7 +47,7 @@ export const carbonMonoxide: Guide = {
 
 ## Do not
 
-- Do not run an engine or generator in a garage, even with the door open.
+- Do not run an engine or generator indoors or in a garage, even with the door open.
 - Do not count on open windows or fans to protect you.
 - Do not use a grill in a tent or a car.
 - Do not heat your home with an oven.

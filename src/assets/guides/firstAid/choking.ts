@@ -28,6 +28,9 @@ export const choking: Guide = {
     'gagging',
     'baby choking',
     'child choking',
+    'chocking',
+    'chokeing',
+    'choaking',
   ],
   sources: [AHA, NHS],
   body: `
@@ -40,11 +43,9 @@ export const choking: Guide = {
 ### Adult or child
 
 1. **If they can cough or speak,** tell them to keep coughing.
-2. **If not, give 5 back blows.** Lean them forward and strike between the shoulder blades with the heel of your hand.
-3. **Then give 5 abdominal thrusts.** From behind, put your fist above the navel and below the ribs. Grip it and pull sharply in and up.
-4. **Repeat 5 and 5** until the blockage comes out.
-
-> **Pregnant or very large?** Give the thrusts on the chest, not the belly.
+2. **If they cannot, give 5 back blows.** Lean them forward and strike between the shoulder blades with the heel of your hand.
+3. **Then give 5 abdominal thrusts.** From behind, put your fist above the navel and below the ribs. Grip it and pull sharply in and up. **Pregnant or very large?** Thrust on the chest, not the belly.
+4. **Repeat 5 and 5.** Stop as soon as the blockage comes out.
 
 ![Back blows: lean them forward and strike between the shoulder blades.](back-blows)
 
@@ -52,10 +53,11 @@ export const choking: Guide = {
 
 ### Baby under 1 year
 
-1. **Lay the baby face down along your forearm,** with the head supported and lower than the body.
-2. **Give 5 back blows** between the shoulder blades.
-3. **Turn the baby face up and give 5 chest thrusts** with the heel of one hand.
-4. **Repeat 5 and 5** until the blockage comes out.
+1. **If the baby is coughing loudly,** let them cough, and stay with them.
+2. **Silent or cannot breathe? Lay the baby face down along your forearm,** with the head supported and lower than the body.
+3. **Give 5 back blows** between the shoulder blades.
+4. **Turn the baby face up and give 5 chest thrusts.** Push on the middle of the breastbone with the heel of your hand.
+5. **Repeat 5 and 5.** Stop as soon as the blockage comes out.
 
 ![Baby: face down on your forearm, head low. Strike between the shoulder blades.](infant-back-blows)
 

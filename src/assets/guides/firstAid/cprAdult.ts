@@ -43,6 +43,7 @@ export const cprAdult: Guide = {
     'narcan',
     'metronome',
     'dying',
+    'turning blue',
   ],
   sources: [AHA, RED_CROSS, RESUSCITATION_COUNCIL],
   hasMetronome: true,
@@ -72,7 +73,7 @@ export const cprAdult: Guide = {
 
 ## Do not
 
-- Do not take gasping for normal breathing.
+- Do not mistake gasping for normal breathing.
 - Do not spend time feeling for a pulse.
 - Do not let a pause reach 10 seconds, even for breaths.
 - Do not thump the chest, or rely on coughing in place of CPR.

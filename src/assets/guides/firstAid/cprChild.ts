@@ -14,33 +14,12 @@ export const cprChild: Guide = {
     'kid',
     'toddler',
     'newborn',
-    'baby cpr',
     'child cpr',
-    'infant cpr',
-    'kid cpr',
-    'toddler cpr',
-    'newborn cpr',
-    'baby not breathing',
     'child not breathing',
-    'infant not breathing',
-    'kid not breathing',
-    'toddler not breathing',
-    'newborn not breathing',
-    'baby stopped breathing',
     'child stopped breathing',
-    'infant stopped breathing',
-    'kid stopped breathing',
-    'toddler stopped breathing',
-    "baby isn't breathing",
     "child isn't breathing",
-    "toddler isn't breathing",
-    'baby unresponsive',
     'child unresponsive',
-    'toddler unresponsive',
-    'baby unconscious',
     'child unconscious',
-    'toddler unconscious',
-    "baby won't wake up",
     "child won't wake up",
     'child collapsed',
     'blue baby',
@@ -48,14 +27,20 @@ export const cprChild: Guide = {
     'paediatric',
     'pediatric',
     'child cardiac arrest',
-    'baby resuscitation',
     'child resuscitation',
     'metronome',
+    'child limp',
+    'child no pulse',
+    'child turning blue',
+    'child not responding',
+    'child gasping',
+    'child heart stopped',
+    'month old not breathing',
   ],
   sources: [AHA, AAP, RESUSCITATION_COUNCIL],
   hasMetronome: true,
   body: `
-> **Call emergency services** on speaker if a child does not respond and is not breathing normally.
+> **Call emergency services** on speaker. No response, and not breathing or only gasping? Start CPR.
 
 [Baby under 1? Go to baby steps](#baby-under-1-year)
 
@@ -73,7 +58,7 @@ export const cprChild: Guide = {
 
 ### Baby under 1 year
 
-1. **Lay the baby on their back** on something firm and flat.
+1. **No response, and not breathing or only gasping?** Lay the baby on their back on a firm surface.
 2. **Use the heel of one hand** in the centre of the chest. Or use both thumbs, with your hands wrapped around the chest.
 3. **Push 30 times,** about 4 cm (1.5 in) deep, which is a third of the chest. Aim for 100 to 120 a minute.
 4. **Give 2 breaths.** Tilt the head only slightly. Seal your lips over both mouth and nose, and blow just until the chest rises.
@@ -90,7 +75,8 @@ export const cprChild: Guide = {
 
 ## Do not
 
-- Do not push on a baby's chest with two fingers. That older method does not go deep enough.
+- Do not mistake gasping for normal breathing.
+- Do not push on a baby's chest with two fingers, which is too shallow. Use the heel of your hand or both thumbs.
 - Do not push too lightly. The chest must sink by a third.
 - Do not tip a baby's head far back.
 

@@ -25,6 +25,9 @@ export const dehydration: Guide = {
     'sugar and salt',
     'sunken eyes',
     'cholera',
+    "can't keep water down",
+    'the runs',
+    'diarhea',
   ],
   sources: [WHO, IFRC, MSF],
   body: `
@@ -32,20 +35,20 @@ export const dehydration: Guide = {
 
 ## Do this now
 
-1. **Start if they are thirsty,** irritable or have sunken eyes.
+1. **Start if they have diarrhoea,** or are thirsty, irritable or have sunken eyes.
 2. **Measure 1 litre (34 fl oz)** of [safe water](guide:water-purification).
 3. **Stir in 6 level teaspoons of sugar and half a level teaspoon of salt.**
-4. **Give it after every loose stool,** as in the table. Under 2 years, give a teaspoon every 1 to 2 minutes.
+4. **Give it in sips.** The table shows how much after each loose stool. Under 2 years, give a teaspoon of the drink every 1 to 2 minutes.
 5. **If they vomit,** wait 10 minutes, then go on more slowly.
 6. **Keep giving food,** and keep breastfeeding.
 
 | Age | After each loose stool |
 | --- | --- |
-| Under 2 | 50 to 100 mL (1.7 to 3.4 fl oz) |
-| 2 to 9 | 100 to 200 mL (3.4 to 6.8 fl oz) |
-| 10 and over | As much as they want |
+| Under 2 years | 50 to 100 mL (1.7 to 3.4 fl oz) |
+| 2 to 9 years | 100 to 200 mL (3.4 to 6.8 fl oz) |
+| 10 years and over | As much as they want |
 
-> **Too much salt is dangerous.** A mix that is too weak does no harm, so measure with care.
+> **Too much salt is dangerous.** Measure with care. If in doubt, make it weaker, not stronger.
 
 ## Do not
 

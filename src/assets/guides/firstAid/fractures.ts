@@ -30,6 +30,9 @@ export const fractures: Guide = {
     'swollen ankle',
     'knee',
     'hip',
+    'bone sticking out',
+    'hurt ankle',
+    'hurt wrist',
   ],
   sources: [FEMA, NHS],
   body: `
@@ -54,7 +57,7 @@ export const fractures: Guide = {
 - Do not push a bone back in.
 - Do not wash out a wound that has broken bone in it.
 - Do not try to put a joint back in place.
-- Do not use heat, massage or alcohol on a fresh sprain.
+- Do not heat or massage a fresh sprain, or drink alcohol.
 
 ## If help is far away
 

@@ -20,6 +20,8 @@ export const frostbite: Guide = {
     'white fingers',
     'cold hands',
     'cold feet',
+    "can't feel toes",
+    "can't feel fingers",
   ],
   sources: [WMS, CDC, NHS],
   body: `
@@ -29,7 +31,7 @@ export const frostbite: Guide = {
 
 1. **Get out of the cold.**
 2. **Take off rings** and other jewellery.
-3. **Thaw it only if it will not freeze again.** Soak it in water at 37 to 39°C (99 to 102°F) until it is soft, about 20 to 30 minutes.
+3. **Thaw it only if it will not freeze again.** Soak it in warm, never hot, water at 37 to 39°C (99 to 102°F) until it is soft, about 20 to 30 minutes.
 4. **Let it dry in the air,** then cover it with a thick, dry dressing.
 5. **Raise it,** and keep it from freezing again.
 
@@ -41,6 +43,6 @@ export const frostbite: Guide = {
 
 ## If help is far away
 
-If it could freeze again on the way, leave the warm water until you reach lasting shelter. If it starts to thaw by itself, let it: never keep it frozen on purpose.
+If it could freeze again on the way, wait until you reach lasting shelter before you thaw it. If it starts to thaw by itself, let it: never keep it frozen on purpose.
 `,
 };

@@ -29,6 +29,7 @@ export const headSpine: Guide = {
     "can't move legs",
     'paralysed',
     'paralyzed',
+    "can't feel legs",
   ],
   sources: [CDC, FEMA, AHA, RED_CROSS],
   body: `
@@ -39,12 +40,13 @@ export const headSpine: Guide = {
 1. **Keep them still, as you found them.** Move them only to escape danger, give [CPR](guide:cpr-adult) or [stop bleeding](guide:bleeding).
 2. **Suspect the spine** if they have neck or back pain, feel tingling or cannot move.
 3. **If they vomit,** roll them onto their side, turning head and body as one.
-4. **Stay, and keep checking** for the signs below.
+4. **Stay, and keep checking** for the signs below. If they do not respond and are not breathing normally, start CPR.
 
 ### Danger signs
 
 Call at once for any of these:
 
+- Passing out, even briefly
 - Drowsiness or confusion
 - A headache that gets worse
 - Vomiting more than once
@@ -60,6 +62,6 @@ Call at once for any of these:
 - Do not fit a neck collar or strap them to a board.
 - Do not take off a helmet.
 - Do not let them go back to sport that day.
-- Do not force them to stay awake all night.
+- Do not force them to stay awake all night. But call at once if they are unusually drowsy or hard to wake.
 `,
 };

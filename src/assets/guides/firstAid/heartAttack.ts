@@ -24,6 +24,7 @@ export const heartAttack: Guide = {
     'gtn',
     'cardiac',
     'coronary',
+    'heartattack',
   ],
   sources: [AHA, RED_CROSS],
   body: `
@@ -32,11 +33,11 @@ export const heartAttack: Guide = {
 ## Do this now
 
 1. **Call first,** then keep them at rest.
-2. **An alert adult with chest pain may chew 162 to 325 mg of aspirin.** Skip it if they are allergic, have been told not to take it, or the pain comes from an injury.
+2. **An alert adult with chest pain may chew 162 to 325 mg of aspirin.** Skip it if they are allergic, have been told not to take it, show signs of a stroke, or the pain comes from an injury.
 3. **Help them take their own nitroglycerin,** if it is prescribed for them.
 4. **If they collapse** and are not breathing normally, start [CPR](guide:cpr-adult) and use an [AED](guide:aed).
 
-> **The chest may not be the main sign.** Women more often have breathlessness, nausea or pain elsewhere.
+> **The chest may not be the main sign.** Women more often have breathlessness, nausea or pain elsewhere. Call for these too.
 
 ## Do not
 

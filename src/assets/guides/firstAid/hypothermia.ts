@@ -20,6 +20,8 @@ export const hypothermia: Guide = {
     'fell through ice',
     'warm up',
     'rewarming',
+    "can't get warm",
+    'cold and confused',
   ],
   sources: [NHS, WMS, RED_CROSS],
   body: `
@@ -29,7 +31,7 @@ export const hypothermia: Guide = {
 
 1. **Get them into shelter.** Move them gently and keep them lying flat.
 2. **Take off wet clothes.**
-3. **Wrap them up, head included,** with a thick layer between them and the ground.
+3. **Wrap them up, head included,** with a thick layer between them and the ground. Leave the face clear.
 4. **Give a warm, sweet drink,** but only if they are fully awake.
 5. **If they do not respond,** look for breathing or other signs of life for a full minute. If there are none, start [CPR](guide:cpr-adult).
 

@@ -1,6 +1,6 @@
 import type { Guide } from '@/domain/guide';
 
-import { OREGON_POISON_CENTER } from '../issuingBodies';
+import { AHA, OREGON_POISON_CENTER } from '../issuingBodies';
 
 export const poisoning: Guide = {
   id: 'poisoning',
@@ -35,20 +35,18 @@ export const poisoning: Guide = {
     'inhaled',
     'smoke inhalation',
   ],
-  sources: [OREGON_POISON_CENTER],
+  sources: [OREGON_POISON_CENTER, AHA],
   body: `
-> **Call emergency services** if they do not respond or are not breathing. Otherwise call your poison centre now. In the US it is 1-800-222-1222.
+> **Call emergency services** if they do not respond or struggle to breathe, or you know no poison centre number. Otherwise call the poison centre now (US: 1-800-222-1222).
 
 ## Do this now
 
-1. **Breathed in?** Get them into fresh air.
-2. **On the skin?** Take off the clothing and rinse for 15 to 20 minutes.
-3. **In an eye?** Rinse it for 20 minutes.
-4. **Swallowed?** Call for advice before you give anything.
+1. **Swallowed?** Do not make them vomit. Call before you give anything. A **button battery** needs the emergency department at once.
+2. **Breathed in?** Get them into fresh air.
+3. **On the skin?** Take off the clothing and rinse with water for 15 to 20 minutes.
+4. **In an eye?** Rinse it with water for 20 minutes.
 5. **Have the facts ready:** what it was, how much, and their age and weight.
 6. **If they stop responding,** check their breathing. If it is normal, use the [recovery position](guide:recovery-position). If not, start [CPR](guide:cpr-adult).
-
-> **A swallowed button battery** needs the emergency department at once.
 
 ### Other poisons
 

@@ -1,6 +1,6 @@
 import type { Guide } from '@/domain/guide';
 
-import { NHS, ST_JOHN } from '../issuingBodies';
+import { ST_JOHN } from '../issuingBodies';
 
 export const recoveryPosition: Guide = {
   id: 'recovery-position',
@@ -19,14 +19,16 @@ export const recoveryPosition: Guide = {
     'drunk',
     'on their side',
     'open airway',
+    "breathing but won't wake up",
+    'breathing but not responding',
   ],
-  sources: [ST_JOHN, NHS],
+  sources: [ST_JOHN],
   body: `
 > **Call emergency services** if someone does not respond. Use this position only if they are breathing normally. If not, start [CPR](guide:cpr-adult).
 
 ## Do this now
 
-1. **Kneel beside them.** Lay their nearer arm out at a right angle.
+1. **Kneel beside them** as they lie on their back. Lay their nearer arm out at a right angle.
 2. **Bring the far hand across,** and hold its back against their nearer cheek.
 3. **Bend the far knee up.**
 4. **Pull that knee towards you** to roll them onto their side.
@@ -37,7 +39,7 @@ export const recoveryPosition: Guide = {
 
 ### Baby under 1 year
 
-Cradle the baby in your arms with the head tilted downwards, and watch their breathing. If it is not normal, start [baby CPR](guide:cpr-child).
+Cradle the baby in your arms with the head supported and a little lower than the body, and watch their breathing. If it is not normal, start [baby CPR](guide:cpr-child).
 
 ## Do not
 

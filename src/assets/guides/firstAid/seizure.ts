@@ -20,6 +20,10 @@ export const seizure: Guide = {
     'twitching',
     'seizing',
     'febrile',
+    'siezure',
+    'seizer',
+    'foaming at the mouth',
+    'frothing',
   ],
   sources: [CDC],
   body: `

@@ -39,7 +39,7 @@ Photograph the snake only if you can do it from a safe distance.
 ### In North America
 
 1. **Wash the bite.**
-2. **Cover it with a dry dressing.** Use no tight bandage for a rattlesnake, copperhead or cottonmouth.
+2. **Cover it with a dry dressing.** Do not bandage it tightly after a bite from a rattlesnake, copperhead or cottonmouth.
 3. **Mark the edge of the swelling** on the skin, with the time.
 
 ### In Australia

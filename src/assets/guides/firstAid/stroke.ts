@@ -24,6 +24,10 @@ export const stroke: Guide = {
     'mini stroke',
     'tia',
     'brain bleed',
+    "can't lift arm",
+    'talking funny',
+    'sudden confusion',
+    'confused',
   ],
   sources: [AHA, RED_CROSS],
   body: `

@@ -1,6 +1,6 @@
 import type { Guide } from '@/domain/guide';
 
-import { CDC } from '../issuingBodies';
+import { ASCIA, CDC } from '../issuingBodies';
 
 export const ticks: Guide = {
   id: 'ticks',
@@ -18,9 +18,11 @@ export const ticks: Guide = {
     'bug bite',
     'insect bite',
   ],
-  sources: [CDC],
+  sources: [CDC, ASCIA],
   body: `
 > **Call a doctor** if a rash or fever appears in the weeks after a bite. Call emergency services for signs of [anaphylaxis](guide:anaphylaxis).
+
+[In Australia? Do not pull it](#in-australia)
 
 ## Do this now
 
@@ -30,7 +32,9 @@ export const ticks: Guide = {
 4. **Clean the bite and your hands.** See [Wound care](guide:wound-care).
 5. **Watch for a rash or fever** for several weeks.
 
-> **In Australia the advice differs.** Ask a local health service before you pull a tick out.
+### In Australia
+
+Disturbing a tick there can set off a severe allergic reaction. Kill it with a freezing spray and let it drop off, or leave it in place and get medical help to remove it.
 
 ## Do not
 

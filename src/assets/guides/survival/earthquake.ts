@@ -20,6 +20,8 @@ export const earthquake: Guide = {
     'building collapse',
     'gas leak',
     'smell of gas',
+    'house shaking',
+    'building shaking',
   ],
   sources: [FEMA, CDC],
   body: `
@@ -33,7 +35,7 @@ export const earthquake: Guide = {
 | --- | --- |
 | In bed | Stay there, with a pillow over your head. |
 | Outdoors | Stay outdoors. |
-| Driving | Stop clear of buildings, bridges and wires. |
+| Driving | Pull over where no building, bridge or power line can fall on you. |
 
 ## When the shaking stops
 

@@ -46,7 +46,7 @@ Soak it with water until no ember is left. If someone is hurt, see [Burns](guide
 ## Do not
 
 - Do not leave a fire unwatched.
-- Do not build it under low branches, or on roots or peat.
+- Do not build it on peat or tree roots, or where branches hang low.
 - Do not start it with petrol (gasoline).
 - Do not put wet river stones in or around it.
 - Do not bury it in beach sand to put it out.

@@ -21,6 +21,8 @@ export const flood: Guide = {
     'sinking car',
     'car in water',
     'submerged car',
+    'water coming in',
+    'water in the house',
   ],
   sources: [FEMA],
   body: `
@@ -34,17 +36,17 @@ export const flood: Guide = {
 2. **Stay out of the water,** and off bridges over fast water.
 3. **Trapped in a building?** Go to the top floor. Go onto the roof only if you must, and [signal for help](guide:signalling).
 
-## In a car caught in fast water
-
-Stay inside. If water rises inside the car, climb onto its roof.
-
 ## In a sinking car
 
 Act at once.
 
 1. **Seat belts off.**
 2. **Window open.**
-3. **Get out,** children first, from the oldest to the youngest.
+3. **Out through the window,** children first, from the oldest to the youngest.
+
+## In a car caught in fast water, but not sinking
+
+Stay inside. If water rises inside the car, climb onto its roof.
 
 ## Do not
 

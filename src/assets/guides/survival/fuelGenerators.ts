@@ -28,7 +28,7 @@ export const fuelGenerators: Guide = {
   ],
   sources: [FEMA],
   body: `
-> **Generator fumes kill, and you cannot smell them.** If anyone has a headache or feels dizzy or sick, get outside. See [Carbon monoxide](guide:carbon-monoxide).
+> **Generator fumes kill, and you cannot smell them.** If anyone has a headache or feels dizzy or nauseous, get outside. See [Carbon monoxide](guide:carbon-monoxide).
 
 ## Run a generator
 
@@ -41,7 +41,7 @@ export const fuelGenerators: Guide = {
 ## Store fuel
 
 - Use containers approved for fuel, and keep them outside the home.
-- Keep them far from pilot lights and other flames. The vapour is heavier than air and travels along the ground.
+- Keep them far from pilot lights and other flames. Fuel vapour sinks, and can creep along the floor to a distant flame.
 - Check your local rules on how much you may keep.
 
 ## Do not

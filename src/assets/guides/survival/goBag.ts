@@ -22,6 +22,7 @@ export const goBag: Guide = {
     'checklist',
     'what to pack',
     'supplies',
+    'what should I pack',
   ],
   sources: [FEMA],
   body: `

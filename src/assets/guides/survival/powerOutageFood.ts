@@ -1,6 +1,6 @@
 import type { Guide } from '@/domain/guide';
 
-import { FDA, FEMA, USDA } from '../issuingBodies';
+import { CDC, FDA, FEMA, USDA } from '../issuingBodies';
 
 export const powerOutageFood: Guide = {
   id: 'power-outage-food',
@@ -32,8 +32,11 @@ export const powerOutageFood: Guide = {
     'insulin',
     'medicine',
     'medication',
+    'milk',
+    'meat',
+    'lights went out',
   ],
-  sources: [USDA, FEMA, FDA],
+  sources: [USDA, FEMA, FDA, CDC],
   body: `
 ## Do this now
 
@@ -60,8 +63,9 @@ An undamaged can stays safe long after its date. Acidic foods, such as tomatoes 
 
 ## Refrigerated medicine
 
-- Read the label or ask a pharmacist. After more than a day without power, most should be replaced unless the label says otherwise.
-- **Insulin is an exception.** In its maker's vial or cartridge, it keeps working for up to 28 days at 15 to 30°C (59 to 86°F). Keep it cool and out of the sun.
+- **If a life depends on it, keep using it** until you can get a fresh supply.
+- Replace other medicine once the fridge has been off for a day, unless its label allows longer. A pharmacist can advise.
+- **Insulin lasts longer.** In its maker's vial or cartridge, it keeps working for up to 28 days at 15 to 30°C (59 to 86°F). Keep it cool and out of the sun.
 
 ## Do not
 

@@ -27,7 +27,7 @@ export const radiation: Guide = {
   body: `
 ## Do this now
 
-1. **Get inside.** After a blast you have about 10 minutes before fallout arrives. Brick or concrete is best.
+1. **Get inside.** Fallout starts to land about 10 minutes after a blast. Choose a brick or concrete building if you can.
 2. **Go to the basement** or the middle of the building.
 3. **Stay inside for at least 24 hours,** unless officials tell you otherwise.
 4. **Stay tuned** for instructions. Keep a radio in your [go-bag](guide:go-bag).

@@ -38,7 +38,7 @@ export const sanitation: Guide = {
 2. **Line the faeces bucket** with a strong bag.
 3. **Cover each use** with something dry, such as sawdust or shredded paper.
 4. **At half full, tie the bag** and put it inside a second one.
-5. **Store the bags** away from food, water and animals.
+5. **Store the bags** out of animals' reach, and far from anything you eat or drink.
 
 ## Outdoors
 

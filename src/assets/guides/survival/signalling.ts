@@ -27,6 +27,7 @@ export const signalling: Guide = {
     'no reception',
     'phone',
     'mayday',
+    'call for help',
   ],
   sources: [],
   body: `
@@ -45,7 +46,7 @@ export const signalling: Guide = {
 
 Pause for a minute, then repeat.
 
-**SOS** is 3 short, 3 long, 3 short. The SOS button on the Dashboard sends it for you.
+**SOS** is 3 short, 3 long, 3 short. The SOS button on the Dashboard flashes it for you. That button does not contact emergency services.
 
 ## Signal to an aircraft
 
@@ -59,7 +60,7 @@ Pause for a minute, then repeat.
 
 ## Do not
 
-- Do not wave one arm at an aircraft. It can be read as "all is well".
+- Do not wave one arm at an aircraft. Raise both.
 
 While you wait, see [Lost and navigation](guide:lost).
 `,

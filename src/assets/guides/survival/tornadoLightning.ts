@@ -34,23 +34,23 @@ export const tornadoLightning: Guide = {
 ### Do not
 
 - Do not shelter under a bridge or an overpass.
-- Do not try to outrun it in a car.
+- Do not try to outrun a tornado in a car.
 - Do not stay in a mobile home.
 - Do not stop to open windows.
 
 ## Lightning
 
-If you can hear thunder, it can reach you.
+If you can hear thunder, lightning can reach you.
 
 1. **Get into a solid building** or a vehicle with a hard top.
 2. **Keep away from running water** and landline phones.
 3. **Wait 30 minutes** after the last thunder before you go out.
-4. **No shelter close by?** Keep moving towards one. Avoid open ground and lone trees, and spread your group out.
+4. **No shelter close by?** Keep heading for one, with space between the people in your group. Stay off open ground and away from any tree that stands alone.
 
 > **Someone who has been struck is safe to touch.** Call emergency services. If they do not respond and are not breathing normally, start [CPR](guide:cpr-adult) at once.
 
 ### Do not
 
-- Do not crouch or lie down for protection. Keep heading for shelter.
+- Do not crouch or lie down to avoid lightning. Keep heading for shelter.
 `,
 };

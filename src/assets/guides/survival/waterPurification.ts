@@ -34,7 +34,7 @@ export const waterPurification: Guide = {
   ],
   sources: [EPA, CDC],
   body: `
-> **Boiling and bleach deal only with germs.** They do not remove fuel, chemicals, metals or salt. Find another source for water like that.
+> **Boiling and bleach deal only with germs.** Water that is salty, or has fuel, chemicals or metals in it, stays unsafe. Find another source.
 
 ## Boil it if you can
 
@@ -45,9 +45,10 @@ export const waterPurification: Guide = {
 ## Or use bleach
 
 1. **Check the bottle.** It must be plain, unscented and less than a year old. Find its strength, listed as sodium hypochlorite.
-2. **Add the drops** from the table. Double them if the water is cloudy, coloured or very cold.
-3. **Stir, and wait 30 minutes.**
-4. **Smell it.** If there is no faint smell of chlorine, add the same dose again and wait 15 minutes more.
+2. **Settle and strain** cloudy water, as for boiling.
+3. **Add the drops** from the table. Double them if the water is cloudy, coloured or very cold.
+4. **Stir, and wait 30 minutes.**
+5. **Smell it.** If there is no faint smell of chlorine, add the same dose again and wait 15 minutes more.
 
 | Bleach strength | In 1 litre or US quart | In 1 US gallon (3.8 L) |
 | --- | --- | --- |
@@ -55,14 +56,14 @@ export const waterPurification: Guide = {
 | 8.25% | 2 drops | 6 drops |
 
 - For any other strength from 5 to 9%, use the first row.
-- For 19 L (5 US gallons), use 40 drops.
-- Bleach weaker than 5% needs a different dose. Boil the water instead.
+- For 19 L (5 US gallons), use 5 times the gallon dose: 40 drops for the first row.
+- Bleach weaker than 5% or stronger than 9% needs a different dose. Boil the water instead.
 
 ## Filters and tablets
 
-- A filter rated absolute 1 micron or finer stops parasites. At 0.3 micron it also stops bacteria.
+- A filter rated absolute 1 micron or finer stops parasites. At 0.3 micron or finer it also stops bacteria.
 - Portable filters let viruses through. Filter first, then disinfect.
-- Chlorine and iodine do not kill the parasite Cryptosporidium. Chlorine dioxide works only in part.
+- The parasite Cryptosporidium survives bleach, chlorine tablets and iodine. Chlorine dioxide kills only some of it.
 
 ## Do not
 

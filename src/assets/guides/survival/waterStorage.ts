@@ -51,7 +51,7 @@ Add more for pregnancy, illness and pets. Great heat can double what you need.
 
 ## If you run out
 
-- Drain the water heater. Turn off its power first.
+- Drain the water heater. Turn off its electricity or gas first.
 - Empty the pipes.
 - Melt ice cubes, and use the liquid in canned food.
 - [Purify](guide:water-purification) any water that you are unsure of.

@@ -20,6 +20,8 @@ export const wildfire: Guide = {
     'n95 mask',
     'air quality',
     'defensible space',
+    'fire coming',
+    'fire approaching',
   ],
   sources: [FEMA],
   body: `

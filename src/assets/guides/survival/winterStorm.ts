@@ -35,7 +35,7 @@ export const winterStorm: Guide = {
 ## Stranded in a car
 
 1. **Stay in the car.**
-2. **Clear snow from the exhaust pipe** and open a window slightly, each time you start the engine.
+2. **Clear snow from the exhaust pipe** and open a window slightly, every time, before you start the engine.
 3. **Run the engine about 10 minutes in every hour.**
 4. **Be easy to see.** Tie a bright cloth outside, and turn on the inside light while the engine runs.
 5. **Keep your arms and legs moving.**

@@ -140,9 +140,9 @@ export function InfantCprDiagram() {
         ]}
       />
       <Line path="M73 38q5 4 10 0M93 38q5 4 10 0M84 51h8M61 146Q88 156 115 146" />
-      <EncirclingHand transform="translate(88 0)" />
-      <EncirclingHand transform="translate(88 0) scale(-1 1)" />
-      <Line path="M92 94L110 83L170 76" color="text" />
+      <EncirclingHand transform="translate(88 -7)" />
+      <EncirclingHand transform="translate(88 -7) scale(-1 1)" />
+      <Line path="M90 88L106 76L170 72" color="text" />
       <Label x={176} y={72} lines={['Both thumbs on', 'centre of chest']} />
       <Label x={176} y={136} lines={['Push about 4 cm', '(1.5 in)']} />
     </Canvas>
