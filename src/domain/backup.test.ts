@@ -48,8 +48,8 @@ describe('decodeBackupText', () => {
 });
 
 describe('parseBackup accepts', () => {
-  it('the example in docs/backup-format.md', async () => {
-    const page = readFileSync('docs/backup-format.md', 'utf8');
+  it('the example in docs/data-formats.md', async () => {
+    const page = readFileSync('docs/data-formats.md', 'utf8');
     const example = page.split('```json')[1].split('```')[0];
 
     expect(await parseBackup(example)).toEqual(JSON.parse(example));

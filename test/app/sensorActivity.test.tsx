@@ -56,6 +56,8 @@ describe('re-rendering', () => {
   it('confines an SOS symbol to the signal panel', async () => {
     await renderApp(createFieldServices());
     await pressButton('SOS');
+    // Stop renders once more when its double-tap timeout ends.
+    await advanceTime(500);
 
     expect(await findRendersOutside('signal-panel', 3000)).toEqual([]);
     expect(screen.getByTestId('signal-panel')).toHaveTextContent(/00:03/);
