@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { FakeServices } from '../../dev/fakes';
+import { setAppActive } from '../fieldApp';
 import { createSeededServices } from '../loadStore';
 import {
   advanceTime,
@@ -68,6 +69,17 @@ describe('the guide list', () => {
     await advanceTime();
 
     expect(getHeading(expectedTitle)).toBeVisible();
+  });
+
+  it('opens a guide once for a double tap', async () => {
+    const shortcut = screen.getByRole('button', { name: 'CPR' });
+    fireEvent.press(shortcut);
+    fireEvent.press(shortcut);
+    await advanceTime();
+
+    await pressButton('Back');
+
+    expect(getHeading('Right now')).toBeVisible();
   });
 
   it('says so when no guide matches', async () => {
@@ -139,17 +151,29 @@ describe('the CPR metronome', () => {
     ['on Stop', () => pressButton('Stop')],
     ['on Back', () => pressButton('Back')],
     ['under another guide', () => pressLink('AED')],
-    [
-      'in the background',
-      async () =>
-        act(() => services.lifecycle.state.setState({ isActive: false })),
-    ],
+    ['in the background', () => setAppActive(services, false)],
   ])('stops %s', async (_condition, interrupt) => {
     await interrupt();
 
     await advanceTime(5000);
 
     expect(getBeatCount()).toBe(1);
+  });
+
+  it('resumes on Back from another guide', async () => {
+    await pressLink('AED');
+
+    await pressButton('Back');
+
+    expect(getBeatCount()).toBe(2);
+  });
+
+  it('resumes when the app returns to the foreground', async () => {
+    await setAppActive(services, false);
+
+    await setAppActive(services, true);
+
+    expect(getBeatCount()).toBe(2);
   });
 });
 

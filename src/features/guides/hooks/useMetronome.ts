@@ -10,8 +10,8 @@ interface Metronome {
 }
 
 /**
- * Plays a haptic beat and calls `onBeat` at the CPR rate. Stops when the screen
- * loses focus or the app leaves the foreground. A new `onBeat` restarts the beat.
+ * Plays a haptic beat and calls `onBeat` at the CPR rate. Pauses while the
+ * screen is covered or in the background. A new `onBeat` restarts the beat.
  */
 export function useMetronome(onBeat: () => void): Metronome {
   const { haptics } = useServices();
@@ -19,13 +19,7 @@ export function useMetronome(onBeat: () => void): Metronome {
   const [isRunning, setIsRunning] = useState(false);
 
   useEffect(() => {
-    if (!isVisible) {
-      setIsRunning(false);
-    }
-  }, [isVisible]);
-
-  useEffect(() => {
-    if (!isRunning) {
+    if (!isRunning || !isVisible) {
       return undefined;
     }
     const startTime = Date.now();
@@ -37,7 +31,7 @@ export function useMetronome(onBeat: () => void): Metronome {
     };
     playBeat();
     return () => clearTimeout(timer);
-  }, [haptics, isRunning, onBeat]);
+  }, [haptics, isRunning, isVisible, onBeat]);
 
   return { isRunning, toggle: () => setIsRunning(wasRunning => !wasRunning) };
 }

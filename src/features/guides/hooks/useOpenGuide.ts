@@ -6,7 +6,12 @@ import { useRootNavigation } from '@/hooks/useRootNavigation';
 export function useOpenGuide(): (guideId: string) => void {
   const navigation = useRootNavigation();
   return useCallback(
-    guideId => navigation.push('Guide', { guideId }),
+    guideId => {
+      // The second tap of a double tap arrives during the transition.
+      if (navigation.isFocused()) {
+        navigation.push('Guide', { guideId });
+      }
+    },
     [navigation],
   );
 }
