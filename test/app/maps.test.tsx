@@ -1,9 +1,14 @@
-import { screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { MOUNT_RAINIER } from '../../dev/fakes/location';
 import { createFieldServices, createServicesWithOldFix } from '../fieldApp';
 import { createSeededServices } from '../loadStore';
-import { installFakeClock, pressButton, renderApp } from '../renderApp';
+import {
+  advanceTime,
+  installFakeClock,
+  pressButton,
+  renderApp,
+} from '../renderApp';
 
 const TWO_HOURS_MS = 7_200_000;
 
@@ -19,6 +24,18 @@ describe('Open Maps', () => {
     expect(services.linking.state.getState().openedMapLinks).toEqual([
       'geo:46.85287,-121.76042?q=46.85287,-121.76042',
     ]);
+  });
+
+  it('opens the map app once for a double tap', async () => {
+    const services = createFieldServices();
+    await renderApp(services);
+    const button = screen.getByRole('button', { name: 'Open Maps' });
+
+    fireEvent.press(button);
+    fireEvent.press(button);
+    await advanceTime();
+
+    expect(services.linking.state.getState().openedMapLinks).toHaveLength(1);
   });
 
   it('tells the age of an old fix before the map covers the app', async () => {

@@ -1,3 +1,5 @@
+import { useRef } from 'react';
+
 import { useOverlays } from '@/components/overlay/useOverlays';
 import { showErrorToast, showToast } from '@/components/toast';
 import { formatCoordinates } from '@/domain/coordinates';
@@ -30,6 +32,7 @@ export function usePositionTools(): PositionTools {
   const { position } = useSensors();
   const overlays = useOverlays();
   const format = useCoordinateFormat();
+  const isOpeningMap = useRef(false);
 
   function takeSnapshot(): PositionSnapshot | null {
     const state = position.state.getState();
@@ -69,17 +72,23 @@ export function usePositionTools(): PositionTools {
     }
   }
 
-  async function openMaps(): Promise<void> {
-    const snapshot = takeSnapshot();
-    if (snapshot === null) {
-      return;
-    }
+  async function openSnapshot(snapshot: PositionSnapshot): Promise<void> {
     const { fix, isLive } = snapshot;
     if (!isLive && !(await confirmOldFix(fix))) {
       return;
     }
     if (!(await linking.openMap(fix.latitude, fix.longitude))) {
       await offerCopy(snapshot);
+    }
+  }
+
+  async function openMaps(): Promise<void> {
+    const snapshot = takeSnapshot();
+    if (snapshot !== null && !isOpeningMap.current) {
+      isOpeningMap.current = true;
+      await openSnapshot(snapshot).finally(() => {
+        isOpeningMap.current = false;
+      });
     }
   }
 
