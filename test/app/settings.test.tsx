@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { FakeServices } from '../../dev/fakes';
 import { createServicesWithPhotos } from '../backupHelpers';
@@ -84,6 +84,16 @@ describe('erase', () => {
     await confirmErase(text);
 
     expect(screen.getByRole('button', { name: 'Erase' })).toBeDisabled();
+  });
+
+  it('ignores Android Back while it runs', async () => {
+    const { storage, lifecycle } = await openSettings();
+    storage.clear = () => new Promise(() => undefined);
+    await confirmErase();
+
+    act(lifecycle.pressBack);
+
+    expect(screen.getByText('Erase all data?')).toBeOnTheScreen();
   });
 
   it('reports a failure in the dialog', async () => {

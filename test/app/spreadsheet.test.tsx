@@ -234,6 +234,14 @@ describe('import', () => {
     ).toBeEnabled();
   });
 
+  it('keeps the preview when no other file is chosen', async () => {
+    await openPreview(PLAIN_CSV);
+
+    await pressButton('Choose another file');
+
+    expect(screen.getByLabelText('6 to import')).toBeVisible();
+  });
+
   it('says how to save a workbook as CSV', async () => {
     await openPreview('PK\x03\x04');
 

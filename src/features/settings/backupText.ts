@@ -6,6 +6,8 @@ import type { HouseholdData, IsoTimestamp } from '@/domain/model';
 
 type Phone = NonNullable<ImportPreview['phone']>;
 
+export const WRITE_FAILURE = 'The file could not be written — storage full?';
+
 export function formatBackupDate(timestamp: IsoTimestamp): string {
   return formatDate(toIsoDate(new Date(timestamp)));
 }

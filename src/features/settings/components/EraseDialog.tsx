@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
@@ -21,6 +21,15 @@ export function EraseDialog({ message, onClose }: EraseDialogProps) {
   const [text, setText] = useState('');
   const [status, setStatus] = useState<'idle' | 'erasing' | 'failed'>('idle');
   const isErasing = status === 'erasing';
+
+  // Android's Back would close the dialog before it can report a failure.
+  useEffect(
+    () =>
+      isErasing
+        ? store.services.lifecycle.interceptBack(() => undefined)
+        : undefined,
+    [isErasing, store],
+  );
 
   async function eraseData(): Promise<void> {
     setStatus('erasing');

@@ -89,7 +89,7 @@ export function ImportChoiceSheet({
         stats={[
           createStat(file.itemCount, 'item'),
           createStat(photoCount, 'photo'),
-          createStat(file.memberCount, 'squad member'),
+          createStat(file.memberCount, 'member'),
         ]}
       />
       {missingPhotoCount > 0 && (

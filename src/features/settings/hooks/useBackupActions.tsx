@@ -9,7 +9,11 @@ import { exportBackup } from '@/store/backupExport';
 import { importBackup } from '@/store/backupImport';
 import { exportRawData } from '@/store/backupRawData';
 
-import { describeMissingPhotos, formatCounts } from '../backupText';
+import {
+  describeMissingPhotos,
+  formatCounts,
+  WRITE_FAILURE,
+} from '../backupText';
 import { createProgressOverlay } from '../components/createProgressOverlay';
 import { ImportChoiceSheet } from '../components/ImportChoiceSheet';
 
@@ -19,8 +23,6 @@ export interface BackupActions {
   startImport(): void;
   startRawDataExport(): void;
 }
-
-const WRITE_FAILURE = 'The file could not be written — storage full?';
 
 async function runExport(store: AppStore, overlays: Overlays): Promise<void> {
   const progress = createProgressOverlay(overlays, {

@@ -9,15 +9,10 @@ import type { FailureText } from './failureText';
 
 interface ImportStartProps {
   failure: FailureText | null;
-  isOpening?: boolean;
   onChooseFile(): void;
 }
 
-export function ImportStart({
-  failure,
-  isOpening,
-  onChooseFile,
-}: ImportStartProps) {
+export function ImportStart({ failure, onChooseFile }: ImportStartProps) {
   return (
     <ScrollScreen
       header={<ScreenHeader title="Import spreadsheet" left={<BackButton />} />}
@@ -25,7 +20,6 @@ export function ImportStart({
         <Button
           icon="folder-open-outline"
           label={failure ? 'Choose another file' : 'Choose a CSV file'}
-          isBusy={isOpening}
           onPress={onChooseFile}
         />
       }

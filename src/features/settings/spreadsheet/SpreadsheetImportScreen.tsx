@@ -10,8 +10,8 @@ import { ImportPreview } from './ImportPreview';
 import { ImportStart } from './ImportStart';
 
 type ImportStep =
-  | { name: 'start'; failure: FailureText | null; isOpening?: boolean }
-  | { name: 'preview'; spreadsheet: Spreadsheet };
+  | { name: 'start'; failure: FailureText | null }
+  | { name: 'preview'; spreadsheet: Spreadsheet; key: string };
 
 export function SpreadsheetImportScreen() {
   const store = useAppStore();
@@ -32,14 +32,17 @@ export function SpreadsheetImportScreen() {
       icon: 'grid-outline',
       title: 'Reading spreadsheet',
     });
-    setStep({ name: 'start', failure: null, isOpening: true });
+    progress.report('opening');
     try {
       const spreadsheet = await openSpreadsheet(store, progress.report);
-      setStep(
-        spreadsheet
-          ? { name: 'preview', spreadsheet }
-          : { name: 'start', failure: null },
-      );
+      if (spreadsheet !== null) {
+        // A new key discards the answers given for the previous file.
+        setStep({
+          name: 'preview',
+          spreadsheet,
+          key: store.services.createId(),
+        });
+      }
     } catch (error) {
       showFailure(error);
     } finally {
@@ -49,15 +52,12 @@ export function SpreadsheetImportScreen() {
 
   return step.name === 'preview' ? (
     <ImportPreview
+      key={step.key}
       spreadsheet={step.spreadsheet}
       onChangeFile={chooseFile}
       onFailure={showFailure}
     />
   ) : (
-    <ImportStart
-      failure={step.failure}
-      isOpening={step.isOpening}
-      onChooseFile={chooseFile}
-    />
+    <ImportStart failure={step.failure} onChooseFile={chooseFile} />
   );
 }

@@ -6,6 +6,7 @@ import { useAppStore } from '@/hooks/useAppStore';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { exportSpreadsheet } from '@/store/spreadsheetExport';
 
+import { WRITE_FAILURE } from '../backupText';
 import { createProgressOverlay } from '../components/createProgressOverlay';
 
 export function SpreadsheetRows() {
@@ -32,7 +33,7 @@ export function SpreadsheetRows() {
         icon: 'alert-circle-outline',
         tone: 'danger',
         title: 'Could not export',
-        message: 'The file could not be written — storage full?',
+        message: WRITE_FAILURE,
       });
     }
   }
