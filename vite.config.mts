@@ -29,7 +29,12 @@ const workletsPlugin: Plugin = {
         babelrc: false,
         configFile: false,
         compact: false,
-        parserOpts: { plugins: ['jsx'] },
+        // The dependency scan passes TypeScript files before they are transpiled.
+        parserOpts: {
+          plugins: filename.endsWith('.ts')
+            ? ['typescript']
+            : ['typescript', 'jsx'],
+        },
         plugins: ['react-native-worklets/plugin'],
       });
       return result?.code ? { code: result.code, map: null } : null;
@@ -53,6 +58,8 @@ export default defineConfig(({ mode }) => ({
     tsconfigPaths: true,
   },
   optimizeDeps: {
+    // The JSX transform adds this import after the dependency scan.
+    include: ['react/jsx-runtime'],
     rolldownOptions: {
       resolve: { extensions },
       // React Native libraries publish JSX in .js files.
