@@ -6,11 +6,11 @@ import { AppText } from '@/components/AppText';
 import { Dialog, type DialogContent } from '@/components/overlay/Dialog';
 import { ProgressBar } from '@/components/ProgressBar';
 import { useServices } from '@/hooks/useAppStore';
-import type { BackupStep } from '@/store/backupProgress';
+import type { TransferStep } from '@/store/progress';
 import { colors, spacing } from '@/theme';
 
 export interface Progress {
-  step: BackupStep;
+  step: TransferStep;
   percentage: number | undefined;
 }
 
@@ -18,7 +18,7 @@ interface ProgressDialogProps extends DialogContent {
   progress: StoreApi<Progress>;
 }
 
-const STEP_LABELS: Record<BackupStep, string> = {
+const STEP_LABELS: Record<TransferStep, string> = {
   opening: 'Opening the file',
   checking: 'Checking the data',
   unpacking: 'Unpacking photos',

@@ -2,13 +2,13 @@ import { createStore } from 'zustand';
 
 import type { DialogContent } from '@/components/overlay/Dialog';
 import type { Overlays } from '@/components/overlay/useOverlays';
-import type { BackupProgressListener } from '@/store/backupProgress';
+import type { TransferListener } from '@/store/progress';
 
 import { ProgressDialog, type Progress } from './ProgressDialog';
 
 export interface ProgressOverlay {
   /** Opens the dialog if it is closed. The user cannot dismiss it. */
-  report: BackupProgressListener;
+  report: TransferListener;
   close(): void;
 }
 

@@ -10,11 +10,11 @@ import type {
 } from '@/domain/csv/types';
 import type { Item } from '@/domain/model';
 import { useAppStore } from '@/hooks/useAppStore';
+import { createYieldingListener } from '@/store/progress';
 import {
   interpretSpreadsheet,
   type Spreadsheet,
 } from '@/store/spreadsheetImport';
-import { createYieldingListener } from '@/store/spreadsheetProgress';
 
 export interface ImportPreviewState {
   answers: CsvAnswers;
