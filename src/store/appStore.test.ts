@@ -29,7 +29,10 @@ describe('load', () => {
 
   it.each([
     ['items.3', '[{"id":', 'corrupt'],
+    ['items.3', '[null]', 'corrupt'],
+    ['items.3', '[{"id":"a"}]', 'corrupt'],
     ['squad', '{}', 'corrupt'],
+    ['squad', '[{"id":"a","type":"pet"}]', 'corrupt'],
     ['settings', 'null', 'corrupt'],
     ['settings', '{"schemaVersion":2}', 'unsupportedVersion'],
   ])('fails when key %s holds %s', async (key, value, loadFailure) => {
@@ -40,6 +43,19 @@ describe('load', () => {
       status: 'failed',
       loadFailure,
     });
+  });
+
+  it('keeps the photos of an item that has lost its photoUris', async () => {
+    const services = createSeededServices({
+      items: [createItem({ photoUris: undefined })],
+    });
+    services.files.writeBytes('/documents/photos/a.jpg', new Uint8Array(1));
+
+    await loadStore(services);
+
+    expect(services.files.listFiles('/documents')).toEqual([
+      '/documents/photos/a.jpg',
+    ]);
   });
 
   describe('after a failed read', () => {

@@ -4,10 +4,10 @@ import {
   SCHEMA_VERSION,
   type DeviceState,
   type HouseholdData,
-  type Item,
   type Settings,
   type SquadMember,
 } from '@/domain/model';
+import { hasItemShape, hasMemberShape, isRecord } from '@/domain/recordShape';
 import type { KeyValueStorage } from '@/services/storage';
 
 import { LoadError } from './errors';
@@ -61,11 +61,14 @@ function parseValue(key: string, text: string): unknown {
   }
 }
 
-// Only the container's shape is checked: every record was validated when it entered.
-function parseList<Element>(values: StoredValues, key: string): Element[] {
+function parseList<Element>(
+  values: StoredValues,
+  key: string,
+  hasShape: (value: unknown) => value is Element,
+): Element[] {
   const value = parseValue(key, values[key] ?? '[]');
-  if (!Array.isArray(value)) {
-    throw new LoadError('corrupt', `Key ${key} is not an array`);
+  if (!Array.isArray(value) || !value.every(hasShape)) {
+    throw new LoadError('corrupt', `Key ${key} is not an array of records`);
   }
   return value;
 }
@@ -76,7 +79,7 @@ function parseRecord<Shape>(
   defaults: Shape,
 ): Shape {
   const value = parseValue(key, values[key] ?? '{}');
-  if (typeof value !== 'object' || value === null || Array.isArray(value)) {
+  if (!isRecord(value)) {
     throw new LoadError('corrupt', `Key ${key} is not an object`);
   }
   return { ...defaults, ...value };
@@ -97,8 +100,8 @@ export async function readStoredData(
   return {
     settings,
     deviceState: parseRecord(values, 'deviceState', DEFAULT_DEVICE_STATE),
-    squad: parseList<SquadMember>(values, 'squad'),
-    itemShards: SHARD_KEYS.map(key => parseList<Item>(values, key)),
+    squad: parseList(values, 'squad', hasMemberShape),
+    itemShards: SHARD_KEYS.map(key => parseList(values, key, hasItemShape)),
   };
 }
 
