@@ -59,6 +59,13 @@ it('refuses an entry that leaves the archive', () => {
   );
 });
 
+it('refuses backslash paths instead of reporting the photos as missing', () => {
+  expectRefusal(
+    createEntries('backup.json', 'photos\\a.jpg'),
+    'backslashPaths',
+  );
+});
+
 it('refuses an encrypted archive', () => {
   expectRefusal(
     [{ path: 'backup.json', size: 1, isEncrypted: true }],

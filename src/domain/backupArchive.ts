@@ -24,6 +24,22 @@ export function hasZipSignature(bytes: Uint8Array): boolean {
   return ZIP_SIGNATURE.every((byte, index) => bytes[index] === byte);
 }
 
+function checkEntryPath({ path }: Entry): void {
+  // Windows PowerShell writes these. Android unpacks them to directories, and iOS does not.
+  if (path.includes('\\')) {
+    throw new BackupError(
+      'backslashPaths',
+      `Entry path ${path} has a backslash`,
+    );
+  }
+  if (path.split('/').includes('..')) {
+    throw new BackupError(
+      'damagedArchive',
+      `Entry path ${path} leaves the archive`,
+    );
+  }
+}
+
 function isBackupJson(path: string): boolean {
   const segments = path.split('/');
   return (
@@ -56,15 +72,7 @@ function findJsonEntry(entries: readonly Entry[]): Entry {
  * unpacked and packed again may have a wrapping directory and extra files.
  */
 export function findBackupLayout(entries: readonly Entry[]): BackupLayout {
-  const unsafeEntry = entries.find(entry =>
-    entry.path.split(/[/\\]/).includes('..'),
-  );
-  if (unsafeEntry) {
-    throw new BackupError(
-      'damagedArchive',
-      `Entry path ${unsafeEntry.path} leaves the archive`,
-    );
-  }
+  entries.forEach(checkEntryPath);
   const jsonEntry = findJsonEntry(entries);
   if (entries.some(entry => entry.isEncrypted)) {
     throw new BackupError('encryptedArchive', 'An entry is encrypted');

@@ -24,6 +24,8 @@ const EXPLANATIONS = {
     'This zip is damaged or incomplete. Copy it to the phone again, or choose another backup.',
   encryptedArchive:
     'This zip has a password. Unpack it, zip it again without one, and import that.',
+  backslashPaths:
+    'This zip was packed with a tool that phones cannot read. Import the original zip, or unpack this one and zip it again with File Explorer or Finder.',
   severalBackups:
     'This zip holds more than one backup. Unpack it and zip just the one to import.',
   extractionFailed:
