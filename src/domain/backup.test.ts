@@ -173,6 +173,16 @@ describe('parseBackup refuses', () => {
     );
   });
 
+  it('an item past the first batch, and names its position', async () => {
+    const items = [...Array.from({ length: 149 }, () => createItem()), null];
+
+    const error = await getRefusal(createBackupText({ items }));
+
+    expect(error.userMessage).toBe(
+      'One record is not valid. Item 150: It has no fields.',
+    );
+  });
+
   it('duplicate member ids', async () => {
     const squad = [createMember({ id: 'a' }), createMember({ id: 'a' })];
 
@@ -204,11 +214,11 @@ describe('parseBackup refuses', () => {
   });
 });
 
-it('reports progress after each 100 items', async () => {
+it('reports progress before each 100 items', async () => {
   const items = Array.from({ length: 400 }, () => createItem());
   const onProgress = jest.fn().mockResolvedValue(undefined);
 
   await parseBackup(createBackupText({ items }), onProgress);
 
-  expect(onProgress.mock.calls).toEqual([[0.25], [0.5], [0.75]]);
+  expect(onProgress.mock.calls).toEqual([[0], [0.25], [0.5], [0.75]]);
 });

@@ -4,18 +4,19 @@ import { BackupError } from './backupError';
 import { checkItemCount, checkMemberCounts } from './backupLimits';
 import {
   describeRecord,
-  isRecord,
   readExportTime,
-  readItem,
-  readMember,
+  readItems,
+  readMembers,
   readSettings,
 } from './backupRecords';
+import type { ProgressListener } from './batches';
 import {
   SCHEMA_VERSION,
   type HouseholdData,
   type IsoTimestamp,
   type Item,
 } from './model';
+import { isRecord } from './recordShape';
 
 export { BackupError };
 
@@ -23,11 +24,6 @@ export interface Backup extends HouseholdData {
   schemaVersion: number;
   exportedAt: IsoTimestamp;
 }
-
-/** Awaited between batches, so that a caller can yield to the event loop. */
-export type ValidationProgressListener = (fraction: number) => Promise<void>;
-
-const ITEMS_PER_BATCH = 100;
 
 export function serializeBackup(
   { squad, items, settings }: HouseholdData,
@@ -86,20 +82,6 @@ function readList(root: Record<string, unknown>, field: string): unknown[] {
   return list;
 }
 
-async function readItems(
-  records: readonly unknown[],
-  onProgress?: ValidationProgressListener,
-): Promise<Item[]> {
-  const items: Item[] = [];
-  for (const [index, record] of records.entries()) {
-    if (index > 0 && index % ITEMS_PER_BATCH === 0) {
-      await onProgress?.(index / records.length);
-    }
-    items.push(readItem(record, index));
-  }
-  return items;
-}
-
 function checkUniqueIds(
   kind: 'Item' | 'Squad member',
   records: readonly { id: string }[],
@@ -123,7 +105,7 @@ function checkUniqueIds(
 /** Validates the whole of `text`. Rejects with a BackupError at the first fault. */
 export async function parseBackup(
   text: string,
-  onProgress?: ValidationProgressListener,
+  onProgress?: ProgressListener,
 ): Promise<Backup> {
   const root = parseJson(text);
   if (!isRecord(root) || root.schemaVersion === undefined) {
@@ -138,7 +120,7 @@ export async function parseBackup(
 
   const exportedAt = readExportTime(root);
   const settings = readSettings(root.settings);
-  const squad = memberRecords.map(readMember);
+  const squad = readMembers(memberRecords);
   checkUniqueIds('Squad member', squad);
   const items = await readItems(itemRecords, onProgress);
   checkUniqueIds('Item', items);

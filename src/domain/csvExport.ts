@@ -1,10 +1,10 @@
 import Papa from 'papaparse';
 
+import { visitInBatches, type ProgressListener } from './batches';
 import { DELIMITERS_BY_SEPARATOR } from './csv/amounts';
-import { visitInBatches } from './csv/batches';
 import { escapeCellText, toTextFormula } from './csv/cellText';
 import { CSV_FIELDS, FIELD_HEADINGS } from './csv/columns';
-import type { CsvField, ProgressListener } from './csv/types';
+import type { CsvField } from './csv/types';
 import type { DecimalSeparator } from './decimal';
 import { formatEditableNumber } from './formatting';
 import { CATEGORY_LABELS } from './labels';

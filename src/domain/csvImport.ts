@@ -1,4 +1,4 @@
-import { scaleProgress, visitInBatches } from './csv/batches';
+import { scaleProgress, visitInBatches } from './batches';
 import { findCategory } from './csv/categories';
 import {
   buildCategoryQuestions,

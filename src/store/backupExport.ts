@@ -5,12 +5,9 @@ import type { HouseholdData, IsoTimestamp } from '@/domain/model';
 import type { FileSystem } from '@/services/files';
 
 import type { AppStore } from './appStore';
-import {
-  createValidationListener,
-  type BackupProgressListener,
-} from './backupProgress';
 import { saveArchive, stagePhotos } from './backupStaging';
 import { getPhotoDirectory, getPhotoPath } from './photoFiles';
+import { createYieldingListener, type TransferListener } from './progress';
 
 export interface ExportResult {
   itemCount: number;
@@ -29,7 +26,7 @@ async function stageBackup(
   files: FileSystem,
   data: HouseholdData,
   stagingDirectory: string,
-  onProgress: BackupProgressListener,
+  onProgress: TransferListener,
 ): Promise<StagedBackup> {
   const exportedAt = new Date().toISOString();
   const text = serializeBackup(data, exportedAt);
@@ -37,7 +34,10 @@ async function stageBackup(
   await files.writeText(jsonPath, text);
   let byteCount = await files.getFileSize(jsonPath);
   checkJsonSize(byteCount);
-  await parseBackup(text, createValidationListener(onProgress));
+  await parseBackup(
+    text,
+    createYieldingListener(fraction => onProgress('checking', fraction)),
+  );
 
   const storedNames = new Set(
     await files.listDirectory(getPhotoDirectory(files)),
@@ -79,7 +79,7 @@ function recordBackup(
 /** Resolves null when the user cancels the system's dialog. */
 export async function exportBackup(
   store: AppStore,
-  onProgress: BackupProgressListener,
+  onProgress: TransferListener,
 ): Promise<ExportResult | null> {
   onProgress('checking');
   const staged = await saveArchive(

@@ -1,10 +1,10 @@
 import type { Services } from '@/services';
 
 import type { AppStore } from './appStore';
-import type { BackupProgressListener } from './backupProgress';
 import { saveArchive, stagePhotos } from './backupStaging';
 import { STORAGE_KEYS } from './persistence';
 import { getPhotoDirectory } from './photoFiles';
+import type { TransferListener } from './progress';
 
 export interface RawData {
   /** The stored text by key, unparsed. */
@@ -28,7 +28,7 @@ async function readRawData({ storage }: Services): Promise<RawData> {
 /** Saves data that cannot be loaded, with every photo. Resolves null on cancel. */
 export function exportRawData(
   store: AppStore,
-  onProgress: BackupProgressListener,
+  onProgress: TransferListener,
 ): Promise<RawData | null> {
   const { files } = store.services;
   onProgress('checking');

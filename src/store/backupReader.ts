@@ -9,10 +9,8 @@ import { checkJsonSize } from '@/domain/backupLimits';
 import type { Services } from '@/services';
 import type { FileSystem } from '@/services/files';
 
-import {
-  createValidationListener,
-  type BackupProgressListener,
-} from './backupProgress';
+import { listPhotoPaths } from './photoFiles';
+import { createYieldingListener, type TransferListener } from './progress';
 
 export interface OpenedBackup {
   backup: Backup;
@@ -36,12 +34,15 @@ async function isZipFile(files: FileSystem, path: string): Promise<boolean> {
 async function readJsonFile(
   files: FileSystem,
   path: string,
-  onProgress: BackupProgressListener,
+  onProgress: TransferListener,
 ): Promise<Backup> {
   onProgress('checking');
   checkJsonSize(await files.getFileSize(path));
   const text = decodeBackupText(await files.readBytes(path));
-  return parseBackup(text, createValidationListener(onProgress));
+  return parseBackup(
+    text,
+    createYieldingListener(fraction => onProgress('checking', fraction)),
+  );
 }
 
 /** The photos are unpacked last, so that an invalid backup is refused quickly. */
@@ -49,7 +50,7 @@ async function openArchive(
   { archive, files }: Services,
   archivePath: string,
   outputDirectory: string,
-  onProgress: BackupProgressListener,
+  onProgress: TransferListener,
 ): Promise<OpenedBackup> {
   const { jsonPath, photoDirectory } = findBackupLayout(
     await archive.listEntries(archivePath).catch(rethrowAs('damagedArchive')),
@@ -72,11 +73,7 @@ async function openArchive(
     )
     .catch(rethrowAs('extractionFailed'));
   const directory = `${outputDirectory}/${photoDirectory}`;
-  const names = await files.listDirectory(directory);
-  return {
-    backup,
-    photoPaths: new Map(names.map(name => [name, `${directory}/${name}`])),
-  };
+  return { backup, photoPaths: await listPhotoPaths(files, directory) };
 }
 
 /** Validates the zip or JSON file at `path`, and unpacks it into `outputDirectory`. */
@@ -84,7 +81,7 @@ export async function openBackupFile(
   services: Services,
   path: string,
   outputDirectory: string,
-  onProgress: BackupProgressListener,
+  onProgress: TransferListener,
 ): Promise<OpenedBackup> {
   if (await isZipFile(services.files, path)) {
     return openArchive(services, path, outputDirectory, onProgress);

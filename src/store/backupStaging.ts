@@ -3,15 +3,15 @@ import { toIsoDate } from '@/domain/isoDate';
 import type { FileSystem } from '@/services/files';
 
 import type { AppStore } from './appStore';
-import type { BackupProgressListener } from './backupProgress';
 import { getPhotoPath } from './photoFiles';
+import type { TransferListener } from './progress';
 import { withTemporaryDirectory } from './temporaryFiles';
 
 export async function stagePhotos(
   files: FileSystem,
   photoNames: readonly string[],
   stagingDirectory: string,
-  onProgress: BackupProgressListener,
+  onProgress: TransferListener,
 ): Promise<void> {
   const outputDirectory = `${stagingDirectory}/${BACKUP_PHOTO_DIRECTORY}`;
   await files.makeDirectory(outputDirectory);
@@ -31,7 +31,7 @@ export async function stagePhotos(
 export function saveArchive<Staged>(
   store: AppStore,
   namePrefix: string,
-  onProgress: BackupProgressListener,
+  onProgress: TransferListener,
   stageFiles: (stagingDirectory: string) => Promise<Staged>,
 ): Promise<Staged | null> {
   const { archive, documents } = store.services;

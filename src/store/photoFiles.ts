@@ -14,6 +14,15 @@ export function getPhotoPath(files: FileSystem, fileName: string): string {
   return `${getPhotoDirectory(files)}/${fileName}`;
 }
 
+/** Returns the path of each file in `directory`, by its name. */
+export async function listPhotoPaths(
+  files: FileSystem,
+  directory: string,
+): Promise<Map<string, string>> {
+  const fileNames = await files.listDirectory(directory);
+  return new Map(fileNames.map(name => [name, `${directory}/${name}`]));
+}
+
 /** Never rejects: a file that remains is removed after the next load. */
 export async function removePhotos(
   files: FileSystem,

@@ -5,8 +5,7 @@ import { CATEGORIES, type Item } from '@/domain/model';
 import { compareText, normalizeText } from '@/domain/searchText';
 
 import type { AppStore } from './appStore';
-import type { BackupProgressListener } from './backupProgress';
-import { createYieldingListener } from './spreadsheetProgress';
+import { createYieldingListener, type TransferListener } from './progress';
 import { withTemporaryDirectory } from './temporaryFiles';
 
 function sortByCategoryAndName(items: readonly Item[]): Item[] {
@@ -22,7 +21,7 @@ function sortByCategoryAndName(items: readonly Item[]): Item[] {
 /** Resolves the exported item count, or null when the user cancels. */
 export async function exportSpreadsheet(
   store: AppStore,
-  onProgress: BackupProgressListener,
+  onProgress: TransferListener,
 ): Promise<number | null> {
   const { files, documents } = store.services;
   const { items } = store.getState();

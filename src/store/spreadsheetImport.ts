@@ -1,19 +1,21 @@
-import { scaleProgress, visitInBatches } from '@/domain/csv/batches';
-import { assertCsvSize, decodeCsvFile } from '@/domain/csv/csvFile';
+import {
+  scaleProgress,
+  visitInBatches,
+  type ProgressListener,
+} from '@/domain/batches';
+import { checkCsvSize, decodeCsvFile } from '@/domain/csv/csvFile';
 import { readCsvTable } from '@/domain/csv/table';
-import type {
-  CsvAnswers,
-  CsvImportResult,
-  CsvTable,
-  ProgressListener,
-} from '@/domain/csv/types';
+import type { CsvAnswers, CsvImportResult, CsvTable } from '@/domain/csv/types';
 import { interpretCsvTable } from '@/domain/csvImport';
 import { createItemFromDraft } from '@/domain/item';
 import type { Item, ItemDraft } from '@/domain/model';
 
 import type { AppStore } from './appStore';
-import type { BackupProgressListener } from './backupProgress';
-import { createYieldingListener, yieldToUi } from './spreadsheetProgress';
+import {
+  createYieldingListener,
+  yieldToUi,
+  type TransferListener,
+} from './progress';
 import { removeTemporaryPath } from './temporaryFiles';
 
 export interface Spreadsheet {
@@ -40,7 +42,7 @@ export function interpretSpreadsheet(
 /** Lets the user pick a file, and parses it. Writes nothing. Resolves null on cancel. */
 export async function openSpreadsheet(
   store: AppStore,
-  onProgress: BackupProgressListener,
+  onProgress: TransferListener,
 ): Promise<Spreadsheet | null> {
   const { files, documents } = store.services;
   const pickedDocument = await documents.pickDocument();
@@ -50,7 +52,7 @@ export async function openSpreadsheet(
   const { name: fileName, path } = pickedDocument;
   try {
     onProgress('opening');
-    assertCsvSize(fileName, await files.getFileSize(path));
+    checkCsvSize(fileName, await files.getFileSize(path));
     const bytes = await files.readBytes(path);
     // Encoding detection blocks the thread, so the progress dialog renders first.
     await yieldToUi();
@@ -76,7 +78,7 @@ export async function openSpreadsheet(
 export async function importDrafts(
   store: AppStore,
   drafts: readonly ItemDraft[],
-  onProgress: BackupProgressListener,
+  onProgress: TransferListener,
 ): Promise<string[]> {
   const now = new Date();
   const savedItems: Item[] = [];

@@ -1,10 +1,10 @@
+import { visitInBatches, type ProgressListener } from '../batches';
 import { isAmbiguousDecimal, type DecimalSeparator } from '../decimal';
 import {
   getImpliedSeparator,
   getSeparatorOfDelimiter,
   splitAmount,
 } from './amounts';
-import { visitInBatches } from './batches';
 import {
   getHeadingDateOrder,
   getImpliedDateOrder,
@@ -12,7 +12,7 @@ import {
   parseDateCell,
 } from './dates';
 import type { SourceRow } from './sourceRows';
-import type { DateOrder, ProgressListener } from './types';
+import type { DateOrder } from './types';
 
 export interface Convention<Value> {
   /** Null when the file does not settle it. */

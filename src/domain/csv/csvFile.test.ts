@@ -1,4 +1,4 @@
-import { assertCsvSize, decodeCsvFile } from './csvFile';
+import { checkCsvSize, decodeCsvFile } from './csvFile';
 
 describe('decodeCsvFile', () => {
   it.each([
@@ -12,16 +12,16 @@ describe('decodeCsvFile', () => {
   });
 });
 
-describe('assertCsvSize', () => {
+describe('checkCsvSize', () => {
   it('accepts exactly 10 MB', () => {
-    expect(() => assertCsvSize('stock.csv', 10_485_760)).not.toThrow();
+    expect(() => checkCsvSize('stock.csv', 10_485_760)).not.toThrow();
   });
 
   it.each([
     ['stock.csv', 'tooLarge'],
     ['stock.xlsx', 'workbook'],
   ])('refuses %s above 10 MB as %s', (fileName, code) => {
-    expect(() => assertCsvSize(fileName, 10_485_761)).toThrow(
+    expect(() => checkCsvSize(fileName, 10_485_761)).toThrow(
       expect.objectContaining({ code }),
     );
   });

@@ -9,7 +9,7 @@ const WORKBOOK_SIGNATURES = [
 ];
 const WORKBOOK_NAME_PATTERN = /\.(xls[xmb]?|ods|numbers)$/i;
 
-export function assertCsvSize(fileName: string, byteCount: number): void {
+export function checkCsvSize(fileName: string, byteCount: number): void {
   if (byteCount <= MAX_CSV_BYTES) {
     return;
   }

@@ -1,9 +1,10 @@
 import Papa from 'papaparse';
 
+import type { ProgressListener } from '../batches';
 import { MAX_ITEM_COUNT } from '../limits';
 import { isFilled } from './cellText';
 import { CsvError } from './csvError';
-import type { CsvRecord, ProgressListener } from './types';
+import type { CsvRecord } from './types';
 
 /** Also the longest record. Excel limits one cell to 32,767 characters. */
 const CHUNK_LENGTH = 64 * 1024;

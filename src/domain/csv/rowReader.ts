@@ -1,8 +1,10 @@
 import type { DecimalSeparator } from '../decimal';
 import { memoize } from '../memoize';
 import type { Category, ItemDraft } from '../model';
+import { createRecordValidator } from '../recordValidator';
 import { isMissingSupplyData } from '../survivalEstimate';
 import { findMeasure, getLitresInUnit, toSingularUnit } from '../units';
+import { itemDraftSchema } from '../validation';
 import { splitAmount } from './amounts';
 import {
   readBarcodeCell,
@@ -11,7 +13,6 @@ import {
   type CellResult,
   type NumberField,
 } from './cellReaders';
-import { createDraftValidator } from './fieldValidator';
 import type { SourceRow } from './sourceRows';
 import type { CsvField, DateOrder, RowNotice } from './types';
 
@@ -102,7 +103,7 @@ function isCompleteDraft(draft: Partial<ItemDraft>): draft is ItemDraft {
 export function createRowReader(
   format: RowFormat,
 ): (row: SourceRow, category: Category | null) => RowResult {
-  const validateDraft = createDraftValidator();
+  const validateDraft = createRecordValidator(itemDraftSchema);
   const readDate = memoize((text: string) =>
     readDateCell(text, format.dateOrder),
   );
@@ -150,7 +151,12 @@ export function createRowReader(
     if (quantity === null) {
       errors.push('Quantity is required');
     }
-    errors.push(...validateDraft(draft));
+    for (const { value, message } of validateDraft(draft)) {
+      // An undefined field already has an error, or awaits an answer.
+      if (value !== undefined) {
+        errors.push(message);
+      }
+    }
 
     const nonAsciiTexts = TEXT_FIELDS.map(field => texts[field]).filter(text =>
       NON_ASCII_PATTERN.test(text),

@@ -1,4 +1,4 @@
-import { visitInBatches } from './batches';
+import { visitInBatches, type ProgressListener } from '../batches';
 import { isFilled, readCellText, truncateCell } from './cellText';
 import { CSV_FIELDS, getColumnLetter } from './columns';
 import { isTotalRow } from './totalRows';
@@ -7,7 +7,6 @@ import type {
   CsvField,
   CsvRecord,
   CsvTable,
-  ProgressListener,
   RejectedRow,
 } from './types';
 

@@ -1,8 +1,9 @@
+import type { ProgressListener } from '../batches';
 import { isFilled, readCellText, truncateCell } from './cellText';
 import { suggestMapping } from './columns';
 import { CsvError } from './csvError';
 import { parseChunk, parseRecords } from './records';
-import type { CsvColumn, CsvRecord, CsvTable, ProgressListener } from './types';
+import type { CsvColumn, CsvRecord, CsvTable } from './types';
 
 export const MAX_COLUMN_COUNT = 100;
 /** In order of preference. A comma is the most likely to occur inside a cell. */

@@ -1,3 +1,4 @@
+import type { ProgressListener } from '../batches';
 import type { DecimalSeparator } from '../decimal';
 import type { Category, ItemDraft } from '../model';
 
@@ -9,9 +10,6 @@ export type ColumnMapping = readonly (CsvField | null)[];
 export type DateOrder = 'dayFirst' | 'monthFirst';
 
 export type CategoryAnswer = Category | 'exclude';
-
-/** Awaited between batches, so that the caller can yield to the UI. */
-export type ProgressListener = (fraction: number) => Promise<void> | void;
 
 export interface CsvRecord {
   /** The 1-based line of the file on which the record starts. */

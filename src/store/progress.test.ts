@@ -1,4 +1,4 @@
-import { createYieldingListener } from './spreadsheetProgress';
+import { createYieldingListener } from './progress';
 
 it('reports progress only after a time slice has passed', async () => {
   jest.useFakeTimers();
