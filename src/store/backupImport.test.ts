@@ -135,6 +135,31 @@ it('keeps the stored photos of an item that a bare JSON file replaces', async ()
   ]);
 });
 
+it('keeps the stored photos that a bare JSON file names after a failed load', async () => {
+  const { services } = await createStockedPhone();
+  await services.storage.setMany({ squad: '[{"id":' });
+  const phone = { services, store: await loadStore(services) };
+
+  await importFile(phone, backupText, 'replace');
+
+  expect(readHousehold(phone).items[0].photos).toEqual([
+    'image a.jpg',
+    'image b.jpg',
+  ]);
+});
+
+it('derives the notificationIds of an imported item from its dates', async () => {
+  const phone = await createPhone();
+  const items = [createItem({ expiryDate: '2027-10-02', reminderDays: 1 })];
+
+  await importFile(phone, createBackupText({ items }), 'replace');
+
+  expect(phone.store.getState().items[0].notificationIds).toEqual([
+    'expiry-2027-10-01',
+    'expiry-2027-10-02',
+  ]);
+});
+
 it('removes the photos of replaced items', async () => {
   const phone = await createStockedPhone();
 
@@ -178,6 +203,9 @@ it('yields to the event loop while it validates', async () => {
   const events: string[] = [];
   queueFile(services, createBackupText({ items }));
   setTimeout(() => events.push('timer'), 0);
+  // Each clock reading ends a time slice.
+  let time = 0;
+  const clock = jest.spyOn(Date, 'now').mockImplementation(() => (time += 40));
 
   await importBackup(store, {
     onProgress: jest.fn(),
@@ -187,6 +215,7 @@ it('yields to the event loop while it validates', async () => {
     },
   });
 
+  clock.mockRestore();
   expect(events).toEqual(['timer', 'validated']);
 });
 

@@ -1,3 +1,4 @@
+import { getNotificationIds } from '@/domain/alertSchedule';
 import { listPhotoNames } from '@/domain/backup';
 import {
   choosePhotoNames,
@@ -13,17 +14,19 @@ import {
 import type { Item } from '@/domain/model';
 
 import type { AppStore, Transaction } from './appStore';
-import type { BackupProgressListener } from './backupProgress';
 import { openBackupFile, type OpenedBackup } from './backupReader';
 import {
   copyPhoto,
+  getPhotoDirectory,
+  listPhotoPaths,
   removePhotos,
   removeUnreferencedPhotos,
 } from './photoFiles';
+import type { TransferListener } from './progress';
 import { removeTemporaryPath, withTemporaryDirectory } from './temporaryFiles';
 
 export interface ImportCallbacks {
-  onProgress: BackupProgressListener;
+  onProgress: TransferListener;
   /** Called once the whole file is valid. Null cancels the import. */
   chooseMode(preview: ImportPreview): Promise<ImportMode | null>;
 }
@@ -55,6 +58,22 @@ function commitImport(
 }
 
 /**
+ * After a failed load no current item can keep its photos, so the stored files
+ * stand in for those that the backup names but does not hold.
+ */
+async function listPhotoSources(
+  store: AppStore,
+  { photoPaths }: OpenedBackup,
+): Promise<ReadonlyMap<string, string>> {
+  if (store.getState().status === 'ready') {
+    return photoPaths;
+  }
+  const { files } = store.services;
+  const storedPaths = await listPhotoPaths(files, getPhotoDirectory(files));
+  return new Map([...storedPaths, ...photoPaths]);
+}
+
+/**
  * Copies the photos under new names, commits once, and only then removes the
  * old photos. An interruption at any point leaves one whole state, plus
  * unreferenced photos that the next load removes.
@@ -62,14 +81,15 @@ function commitImport(
 async function applyImport(
   store: AppStore,
   transaction: Transaction,
-  { backup, photoPaths }: OpenedBackup,
+  opened: OpenedBackup,
   mode: ImportMode,
-  onProgress: BackupProgressListener,
+  onProgress: TransferListener,
 ): Promise<ImportResult> {
   const { services } = store;
   const current = store.getState();
   const currentItems = new Map(current.items.map(item => [item.id, item]));
-  const plan = planImport(mode, current, backup);
+  const plan = planImport(mode, current, opened.backup);
+  const photoPaths = await listPhotoSources(store, opened);
   const photoCount = listPhotoNames(plan.importedItems).length;
   const copiedNames: string[] = [];
 
@@ -86,7 +106,7 @@ async function applyImport(
       copiedNames.slice(startIndex),
       currentItems.get(item.id),
     );
-    return { ...item, photoUris };
+    return { ...item, photoUris, notificationIds: getNotificationIds(item) };
   }
 
   try {

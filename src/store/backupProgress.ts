@@ -1,4 +1,0 @@
-export type {
-  TransferListener as BackupProgressListener,
-  TransferStep as BackupStep,
-} from './progress';
