@@ -11,6 +11,7 @@ import { loadStore } from '../../test/loadStore';
 import { installTimeZone } from '../../test/timeZone';
 import { exportBackup } from './backupExport';
 import { exportRawData } from './backupRawData';
+import { deleteItem } from './itemActions';
 
 const CHANGED_AT = '2027-01-01T00:00:00.000Z';
 
@@ -81,6 +82,21 @@ describe('exportBackup', () => {
 
     expect(store.getState().deviceState.firstChangeSinceBackupAt).toBe(
       '2027-03-11T02:00:00.000Z',
+    );
+  });
+
+  it('includes the photo of an item that is deleted during the export', async () => {
+    const { services, store } = await createPhoneWithPhoto();
+    const [item] = store.getState().items;
+
+    await exportBackup(store, step => {
+      if (step === 'copyingPhotos') {
+        void deleteItem(store, item.id);
+      }
+    });
+
+    expect(Object.keys(unzipSync(getLastSavedBytes(services)))).toContain(
+      'photos/a.jpg',
     );
   });
 

@@ -197,6 +197,25 @@ it('keeps the photos of unloadable data when the import fails', async () => {
   ]);
 });
 
+it('leaves no file when an erase starts during the import', async () => {
+  const phone = await createStockedPhone();
+  const { services, store } = phone;
+  const erasures: Promise<void>[] = [];
+  queueFile(services, await exportZip(phone));
+
+  await importBackup(store, {
+    onProgress(step) {
+      if (step === 'copyingPhotos') {
+        erasures.push(eraseAllData(store));
+      }
+    },
+    chooseMode: async () => 'replace',
+  });
+  await Promise.all(erasures);
+
+  expect(services.files.state.getState().files).toEqual({});
+});
+
 it('yields to the event loop while it validates', async () => {
   const { services, store } = await createPhone();
   const items = Array.from({ length: 101 }, () => createItem());
