@@ -1,14 +1,13 @@
 import {
   type AlertGroup,
-  type DatedItem,
   describeAlert,
   describeRenewalAlert,
 } from './alertText';
 import { fromDayNumber, toDayNumber, toIsoDate, toLocalDate } from './isoDate';
-import type { IsoDate, Item } from './model';
+import type { DatedItem, IsoDate, Item } from './model';
 
 /** iOS keeps 64 pending notifications and Android 50. */
-export const MAX_PENDING_ALERT_COUNT = 50;
+const MAX_PENDING_ALERT_COUNT = 50;
 
 const ALERT_HOUR = 9;
 const ALERT_ID_PREFIX = 'expiry-';

@@ -1,9 +1,7 @@
 import { formatDaysUntil, formatNumber } from './formatting';
-import type { IsoDate, Item } from './model';
+import type { DatedItem, IsoDate } from './model';
 
 const MAX_LISTED_ITEM_COUNT = 4;
-
-export type DatedItem = Item & { expiryDate: IsoDate };
 
 /** The items of one alert, sorted by `expiryDate`. */
 export type AlertGroup = [DatedItem, ...DatedItem[]];

@@ -1,11 +1,8 @@
-import { isExpired } from './expiry';
+import { isExpired, NO_EXPIRY_SORT_KEY } from './expiry';
 import type { IsoDate, Item } from './model';
 import { compareText } from './searchText';
 
 // A batch is one of the items that share a barcode.
-
-/** Sorts a batch without an expiry date last. */
-const LATEST_DATE = '9999-12-31';
 
 function isUsable(batch: Item, today: IsoDate): boolean {
   return batch.quantity > 0 && !isExpired(batch, today);
@@ -17,8 +14,8 @@ export function sortBatches(batches: readonly Item[], today: IsoDate): Item[] {
     (first, second) =>
       Number(isUsable(second, today)) - Number(isUsable(first, today)) ||
       compareText(
-        first.expiryDate ?? LATEST_DATE,
-        second.expiryDate ?? LATEST_DATE,
+        first.expiryDate ?? NO_EXPIRY_SORT_KEY,
+        second.expiryDate ?? NO_EXPIRY_SORT_KEY,
       ),
   );
 }

@@ -1,6 +1,9 @@
 import { countDaysBetween } from './isoDate';
 import type { ExpiryStatus, IsoDate, ItemDraft, StockStatus } from './model';
 
+/** Sorts after every IsoDate. */
+export const NO_EXPIRY_SORT_KEY = '~';
+
 /** An item is usable through its `expiryDate`. */
 export function isExpired(
   item: Pick<ItemDraft, 'expiryDate'>,

@@ -1,4 +1,4 @@
-import { getStockStatus } from './expiry';
+import { getStockStatus, NO_EXPIRY_SORT_KEY } from './expiry';
 import {
   CATEGORIES,
   type Category,
@@ -9,9 +9,6 @@ import {
 } from './model';
 import { compareText, normalizeText, splitQuery } from './searchText';
 import { getLocationKey } from './storageLocations';
-
-/** Sorts after every IsoDate. */
-const NO_EXPIRY_KEY = '~';
 
 interface IndexEntry {
   item: Item;
@@ -54,7 +51,7 @@ const SORT_KEY_GETTERS: Record<
   SortOrder,
   (item: Item, nameKey: string) => string
 > = {
-  expiry: item => item.expiryDate ?? NO_EXPIRY_KEY,
+  expiry: item => item.expiryDate ?? NO_EXPIRY_SORT_KEY,
   name: (_item, nameKey) => nameKey,
   newest: item => item.createdAt,
 };

@@ -54,6 +54,8 @@ export interface Item extends ItemDraft {
   updatedAt: IsoTimestamp;
 }
 
+export type DatedItem = Item & { expiryDate: IsoDate };
+
 export type ExpiryStatus = 'ok' | 'soon' | 'expired';
 
 /** What an item's badge shows. */

@@ -1,4 +1,4 @@
-import { getStockStatus } from './expiry';
+import { getStockStatus, NO_EXPIRY_SORT_KEY } from './expiry';
 import type { Supply } from './forecastStock';
 import type { IsoDate, Item, ItemDraft } from './model';
 import { ceilToTenth, removeFloatError } from './rounding';
@@ -8,9 +8,6 @@ import type { SupplyTotals } from './survivalEstimate';
 export const BOTTLE_LITRES = 1.5;
 /** Dry white rice, USDA entry 20044. */
 export const RICE_KCAL_PER_KG = 3650;
-
-/** A sort key above every IsoDate. */
-const AFTER_ALL_DATES = '~';
 
 /** A shortfall as a product that shops sell. */
 export interface Purchase {
@@ -83,7 +80,7 @@ export function listRestocks(
     const restock = getRestock(item, today);
     if (restock !== null) {
       const dateKey =
-        restock.reason === 'usedUp' ? AFTER_ALL_DATES : restock.expiryDate;
+        restock.reason === 'usedUp' ? NO_EXPIRY_SORT_KEY : restock.expiryDate;
       entries.push({ restock, sortKey: dateKey + normalizeText(item.name) });
     }
   }
