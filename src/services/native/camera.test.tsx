@@ -159,18 +159,24 @@ describe('TorchView', () => {
     expect(getTorchMode()).toBe('off');
   });
 
-  it.each(['background', 'inactive'] as const)(
-    'keeps the torch off while the app is %s',
-    async appState => {
-      await renderStarted(torchView);
-      lightTorch();
+  it('keeps the torch off in the background', async () => {
+    await renderStarted(torchView);
+    lightTorch();
 
-      changeAppState(appState);
-      lightTorch();
+    changeAppState('background');
+    lightTorch();
 
-      expect(getTorchMode()).toBe('off');
-    },
-  );
+    expect(getTorchMode()).toBe('off');
+  });
+
+  it('keeps driving the torch under an iOS system alert', async () => {
+    await renderStarted(torchView);
+
+    changeAppState('inactive');
+    lightTorch();
+
+    expect(controller.setTorchMode.mock.calls).toEqual([['on']]);
+  });
 
   it('stops the session in the background', async () => {
     await renderStarted(torchView);

@@ -4,7 +4,7 @@ import type { Lifecycle } from '../lifecycle';
 
 // iOS reports 'inactive' under Control Centre or a system dialog, while the app
 // is still visible and its timers run. Only 'background' stops the app's work.
-function isForeground(status: string | null | undefined): boolean {
+export function isForeground(status: string | null | undefined): boolean {
   return status !== 'background';
 }
 

@@ -8,6 +8,7 @@ import {
 } from 'react-native-vision-camera';
 
 import type { TorchControl } from '../../camera';
+import { isForeground } from '../lifecycle';
 
 interface CameraSessionProps extends Pick<
   CameraViewProps,
@@ -21,8 +22,8 @@ interface CameraSessionProps extends Pick<
   onUnavailable(): void;
 }
 
-function isAppActive(): boolean {
-  return AppState.currentState === 'active';
+function isAppInForeground(): boolean {
+  return isForeground(AppState.currentState);
 }
 
 function setTorchMode(controller: CameraController, isLit: boolean): void {
@@ -38,7 +39,7 @@ export function CameraSession({
   ...cameraProps
 }: CameraSessionProps) {
   const cameraRef = useRef<CameraRef>(null);
-  const [isActive, setIsActive] = useState(isAppActive);
+  const [isActive, setIsActive] = useState(isAppInForeground);
   const [isStarted, setIsStarted] = useState(false);
   const [isInterrupted, setIsInterrupted] = useState(false);
   const isRunning = isActive && isStarted && !isInterrupted;
@@ -48,10 +49,10 @@ export function CameraSession({
       const controller = cameraRef.current?.controller;
       // Android can leave the torch lit in the background, so this does not
       // wait for a render.
-      if (appState !== 'active' && controller) {
+      if (!isForeground(appState) && controller) {
         setTorchMode(controller, false);
       }
-      setIsActive(appState === 'active');
+      setIsActive(isForeground(appState));
     });
     return () => subscription.remove();
   }, []);
@@ -67,7 +68,7 @@ export function CameraSession({
     const torch: TorchControl = {
       setLit(isLit) {
         if (!hasEnded) {
-          setTorchMode(controller, isLit && isAppActive());
+          setTorchMode(controller, isLit && isAppInForeground());
         }
       },
     };
@@ -78,10 +79,10 @@ export function CameraSession({
     };
   }, [isRunning]);
 
-  // Leaving the foreground also raises interruptions and errors; those are
-  // not failures, and the session restarts on return.
+  // Leaving the foreground also raises interruptions and errors, on iOS from
+  // 'inactive' on. Those are not failures, and the session restarts on return.
   function reportFailure(): void {
-    if (isAppActive()) {
+    if (AppState.currentState === 'active') {
       onUnavailable();
     }
   }
