@@ -1,4 +1,4 @@
-import { useEffect, useRef, type RefObject } from 'react';
+import { useCallback, useEffect, useRef, type RefObject } from 'react';
 import {
   Keyboard,
   TextInput,
@@ -11,7 +11,7 @@ const REVEAL_MARGIN = 40;
 
 interface ScrollProps extends Pick<
   ScrollViewProps,
-  'onScroll' | 'scrollEventThrottle'
+  'onLayout' | 'onScroll' | 'scrollEventThrottle'
 > {
   ref: RefObject<ScrollView | null>;
 }
@@ -20,39 +20,46 @@ interface ScrollProps extends Pick<
 export function useRevealFocusedInput(): ScrollProps {
   const ref = useRef<ScrollView>(null);
   const scrollOffset = useRef(0);
+  const viewportHeight = useRef(0);
+
+  const revealFocusedInput = useCallback(() => {
+    const scrollView = ref.current?.getNativeScrollRef();
+    if (!scrollView) {
+      return;
+    }
+    // Every mounted screen receives keyboard events. measureLayout calls back
+    // only for an input inside `scrollView`, so the covered screens stay still.
+    TextInput.State.currentlyFocusedInput()?.measureLayout(
+      scrollView,
+      (_left, top, _width, height) => {
+        const minOffset = top + height + REVEAL_MARGIN - viewportHeight.current;
+        if (minOffset > scrollOffset.current) {
+          ref.current?.scrollTo({ y: minOffset });
+        }
+      },
+    );
+  }, []);
 
   useEffect(() => {
-    function revealFocusedInput(): void {
-      const input = TextInput.State.currentlyFocusedInput();
-      ref.current
-        ?.getNativeScrollRef()
-        ?.measureInWindow((_x, viewportTop, _width, viewportHeight) => {
-          input?.measureInWindow(
-            (_inputX, inputTop, _inputWidth, inputHeight) => {
-              const overlap =
-                inputTop +
-                inputHeight +
-                REVEAL_MARGIN -
-                (viewportTop + viewportHeight);
-              if (overlap > 0) {
-                ref.current?.scrollTo({ y: scrollOffset.current + overlap });
-              }
-            },
-          );
-        });
-    }
     const subscription = Keyboard.addListener(
       'keyboardDidShow',
       revealFocusedInput,
     );
     return () => subscription.remove();
-  }, []);
+  }, [revealFocusedInput]);
 
   return {
     ref,
     scrollEventThrottle: 16,
     onScroll: event => {
       scrollOffset.current = event.nativeEvent.contentOffset.y;
+    },
+    onLayout: event => {
+      viewportHeight.current = event.nativeEvent.layout.height;
+      // The viewport shrinks before keyboardDidShow on iOS, and after it on Android.
+      if (Keyboard.isVisible()) {
+        revealFocusedInput();
+      }
     },
   };
 }
