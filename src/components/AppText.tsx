@@ -18,12 +18,15 @@ export function AppText({
   variant = 'body',
   color = 'text',
   align,
+  'aria-live': liveRegion,
   style,
   ...textProps
 }: AppTextProps) {
   return (
     <Text
       maxFontSizeMultiplier={getMaxFontScale(variant)}
+      // Unlike View, the native Text ignores aria-live.
+      accessibilityLiveRegion={liveRegion === 'off' ? 'none' : liveRegion}
       {...textProps}
       style={[
         typography[variant],

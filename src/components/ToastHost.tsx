@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, {
+  type ToastAnimationConfig,
   type ToastConfig,
   type ToastConfigParams,
 } from 'react-native-toast-message';
@@ -18,6 +20,8 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { LinkButton } from './LinkButton';
 import type { ToastAction } from './toast';
+
+const NO_ANIMATION: ToastAnimationConfig = { type: 'timing', duration: 0 };
 
 function ToastCard({
   type,
@@ -70,7 +74,14 @@ const toastConfig: ToastConfig = {
 /** Toasts cover the header, where they hide neither the keyboard, the footer nor the tabs. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast config={toastConfig} topOffset={insets.top + 2} />;
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Toast
+      config={toastConfig}
+      topOffset={insets.top + 2}
+      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -33,6 +33,10 @@ export function showErrorToast(message: string): void {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 export function getSaveFailureMessage(error: unknown): string {
   return error instanceof ItemLimitError
     ? `Stockdays holds up to ${formatNumber(MAX_ITEM_COUNT)} items. Delete some first.`

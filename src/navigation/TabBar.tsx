@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
@@ -13,11 +13,17 @@ const TABS = [
   { name: 'Guides', icon: 'book' },
 ] as const;
 
+// iOS has no trait for `tablist` or `tab`, and Android throws on `tabbar`.
+const TAB_LIST_ROLE = Platform.select<ViewProps>({
+  ios: { accessibilityRole: 'tabbar' },
+  default: { role: 'tablist' },
+});
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const selectedName = state.routeNames[state.index];
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.tabs}>
+      <View {...TAB_LIST_ROLE} collapsable={false} style={styles.tabs}>
         {TABS.map(({ name, icon }) => {
           const isSelected = name === selectedName;
           const color = isSelected ? 'primary' : 'textMuted';

@@ -8,12 +8,14 @@ import {
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useRevealFocusedInput } from '@/hooks/useRevealFocusedInput';
 import { colors, radius, spacing } from '@/theme';
 
 import { AppText } from '../AppText';
 import type { IconName } from '../Icon';
 import { IconCircle, type Tone } from '../IconCircle';
 import { Scrim } from './Scrim';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface DialogContent {
   icon: IconName;
@@ -36,6 +38,8 @@ export function Dialog({
   children,
 }: DialogProps) {
   const insets = useSafeAreaInsets();
+  const scrollProps = useRevealFocusedInput();
+  useAnnouncement(title);
   const margins = {
     marginTop: insets.top + spacing.sm,
     marginBottom: insets.bottom + spacing.sm,
@@ -44,13 +48,9 @@ export function Dialog({
     <Animated.View entering={FadeIn.duration(150)} style={styles.fill}>
       <KeyboardAvoidingView behavior="padding" style={styles.centered}>
         <Scrim onPress={onDismiss} />
-        <View
-          role="dialog"
-          aria-label={title}
-          onAccessibilityEscape={onDismiss}
-          style={[styles.dialog, margins]}
-        >
+        <View role="dialog" aria-label={title} style={[styles.dialog, margins]}>
           <ScrollView
+            {...scrollProps}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >

@@ -21,7 +21,8 @@ export function OverlayHost({ children }: PropsWithChildren) {
     [lifecycle, topEntry],
   );
 
-  // collapsable keeps the native view tree stable when aria-hidden changes.
+  // collapsable keeps the native view tree stable when aria-hidden changes, and
+  // gives VoiceOver's escape gesture a native ancestor of the overlay to reach.
   return (
     <OverlayStackContext value={stack}>
       <View
@@ -36,6 +37,7 @@ export function OverlayHost({ children }: PropsWithChildren) {
           key={entry.key}
           collapsable={false}
           aria-hidden={entry !== topEntry}
+          onAccessibilityEscape={entry.dismiss}
           style={StyleSheet.absoluteFill}
         >
           {entry.content}

@@ -18,7 +18,6 @@ export interface PromptOptions extends DialogContent {
     | 'variant'
   >;
   initialText?: string;
-  submitLabel?: string;
   /**
    * Validates and saves `text`. When it throws, the dialog stays open and shows
    * the message of a yup ValidationError, or the save failure message.
@@ -33,7 +32,6 @@ interface PromptDialogProps extends PromptOptions {
 export function PromptDialog({
   field,
   initialText = '',
-  submitLabel = 'Save',
   onSubmit,
   onClose,
   ...content
@@ -74,7 +72,7 @@ export function PromptDialog({
           label="Cancel"
           onPress={() => onClose(false)}
         />
-        <Button label={submitLabel} onPress={submitText} />
+        <Button label="Save" onPress={submitText} />
       </ButtonRow>
     </Dialog>
   );

@@ -7,6 +7,7 @@ import { colors, radius, sizes, spacing } from '@/theme';
 
 import { AppText } from '../AppText';
 import { Scrim } from './Scrim';
+import { useAnnouncement } from './useAnnouncement';
 
 const ANIMATION = { duration: 200 };
 
@@ -27,6 +28,7 @@ function SheetHandle() {
 /** A bottom sheet as tall as its content, which scrolls when it exceeds the screen. */
 export function Sheet({ title, onDismiss, children }: SheetProps) {
   const insets = useSafeAreaInsets();
+  useAnnouncement(title);
   return (
     <>
       <Scrim onPress={onDismiss} />
@@ -45,7 +47,6 @@ export function Sheet({ title, onDismiss, children }: SheetProps) {
           <View
             role="dialog"
             aria-label={title}
-            onAccessibilityEscape={onDismiss}
             style={[
               styles.content,
               { paddingBottom: insets.bottom + spacing.lg },

@@ -8,7 +8,7 @@ export type OverlayRenderer<Result> = (
 ) => ReactNode;
 
 export interface OverlayOptions {
-  /** When false, Android's Back and `dismissAll` leave the overlay open. */
+  /** When false, Android's Back, VoiceOver's escape and `dismissAll` leave the overlay open. */
   isDismissible?: boolean;
 }
 

@@ -77,7 +77,8 @@ export function PositionNotice({ kind, hasDivider }: PositionNoticeProps) {
     <View style={[styles.notice, hasDivider && styles.divider]}>
       <View style={styles.row}>
         <IconCircle name={icon} />
-        <View aria-live="polite" style={styles.text}>
+        {/* A collapsed view has no native node to be the live region. */}
+        <View collapsable={false} aria-live="polite" style={styles.text}>
           <AppText variant="title">{title}</AppText>
           {hint && (
             <AppText variant="caption" color="textMuted">
