@@ -39,8 +39,19 @@ const featureZones = fs
     message: 'A feature must not import another feature.',
   }));
 
+const appZone = {
+  target: './src',
+  from: './src/App.tsx',
+  message: 'Only an entry point imports App.',
+};
+
 const nativeAdapterZone = {
-  target: ['./src/!(services)/**', './src/*.*', './src/services/*.*', './dev'],
+  target: [
+    './src/!(services)/**',
+    './src/*.*',
+    './src/services/*.*',
+    './dev/**',
+  ],
   from: './src/services/native/**',
   message: 'Only index.js imports services/native.',
 };
@@ -56,6 +67,13 @@ const nativeOnlyPattern =
 const nativeOnlyPackages = Object.keys(dependencies).filter(name =>
   nativeOnlyPattern.test(name),
 );
+
+const nativeOnlyImports = {
+  group: nativeOnlyPackages,
+  message: 'Only services/native imports a package that needs a phone.',
+};
+
+const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
 
 const NETWORK = 'The app makes no network calls.';
 const HERMES = 'Hermes lacks this API on at least one platform.';
@@ -103,19 +121,22 @@ module.exports = {
             zones: [
               ...layerZones,
               leafZone,
+              appZone,
               ...featureZones,
               nativeAdapterZone,
               toolingZone,
             ],
           },
         ],
-        'no-restricted-imports': ['error', { paths: nativeOnlyPackages }],
+        'import/no-extraneous-dependencies': [
+          'error',
+          { devDependencies: false },
+        ],
+        'import/no-nodejs-modules': 'error',
+        'no-restricted-imports': ['error', { patterns: [nativeOnlyImports] }],
         'no-restricted-globals': [
           'error',
-          ...restrictNames(
-            ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'],
-            NETWORK,
-          ),
+          ...restrictNames(NETWORK_GLOBALS, NETWORK),
           ...restrictNames(
             ['TextDecoder', 'structuredClone', 'Buffer'],
             HERMES,
@@ -128,7 +149,9 @@ module.exports = {
         'no-restricted-properties': [
           'error',
           ...restrictProperties(
-            ['*.fetch', '*.downloadFile', '*.uploadFiles'],
+            [...NETWORK_GLOBALS, 'downloadFile', 'uploadFiles'].map(
+              name => `*.${name}`,
+            ),
             NETWORK,
           ),
           ...restrictProperties(
@@ -142,6 +165,8 @@ module.exports = {
               'Intl.PluralRules',
               'Intl.ListFormat',
               'Intl.Segmenter',
+              'Intl.DisplayNames',
+              'Intl.Locale',
             ],
             HERMES,
           ),
@@ -150,6 +175,34 @@ module.exports = {
             'localeCompare is slow on Hermes; compare normalized keys.',
           ),
         ],
+      },
+    },
+    {
+      files: ['src/**/*.{ts,tsx}'],
+      excludedFiles: ['*.test.*'],
+      parserOptions: { project: true },
+      rules: { '@typescript-eslint/no-floating-promises': 'error' },
+    },
+    {
+      files: ['src/domain/**'],
+      excludedFiles: ['*.test.*'],
+      rules: {
+        'no-restricted-imports': [
+          'error',
+          {
+            paths: restrictNames(
+              ['react', 'react-native'],
+              'domain is plain TypeScript.',
+            ),
+            patterns: [nativeOnlyImports],
+          },
+        ],
+      },
+    },
+    {
+      files: ['dev/**'],
+      rules: {
+        'import/no-restricted-paths': ['error', { zones: [nativeAdapterZone] }],
       },
     },
     {
