@@ -1,3 +1,4 @@
+export * from './appMark';
 export * from './colors';
 export * from './spacing';
 export * from './typography';
