@@ -1,8 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Chip } from '@/components/Chip';
-import { ChipRow } from '@/components/ChipRow';
 import { useOverlays } from '@/components/overlay/useOverlays';
 import { reportSaveFailure } from '@/components/toast';
 import { parseDecimal } from '@/domain/decimal';
@@ -14,7 +12,8 @@ import {
 import { targetDaysSchema } from '@/domain/validation';
 import { useAppStore } from '@/hooks/useAppStore';
 import { updateSettings } from '@/store/settingsActions';
-import { spacing } from '@/theme';
+
+import { TargetTile } from './TargetTile';
 
 const PRESET_DAY_COUNTS = [3, 14, 30, 90];
 
@@ -50,21 +49,26 @@ export function TargetPicker({ targetDays }: { targetDays: number }) {
           ? `Be ready for ${formatCount(targetDays, 'day')}`
           : 'Be ready for'}
       </AppText>
-      <ChipRow>
+      <View style={styles.tiles}>
         {PRESET_DAY_COUNTS.map(dayCount => (
-          <Chip
+          <TargetTile
             key={dayCount}
-            label={formatCount(dayCount, 'day')}
+            dayCount={dayCount}
             isSelected={dayCount === targetDays}
             onPress={() => saveTarget(dayCount).catch(reportSaveFailure)}
           />
         ))}
-        <Chip label="Other" isSelected={isCustom} onPress={promptForTarget} />
-      </ChipRow>
+        <TargetTile
+          dayCount={null}
+          isSelected={isCustom}
+          onPress={promptForTarget}
+        />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  picker: { marginBottom: -spacing.xs },
+  picker: { gap: 6 },
+  tiles: { flexDirection: 'row', gap: 6 },
 });

@@ -39,7 +39,9 @@ export function MemberList() {
         <ListRow
           key={member.id}
           title={displayName}
-          subtitle={MEMBER_TYPE_LABELS[member.type]}
+          subtitle={
+            member.label === null ? undefined : MEMBER_TYPE_LABELS[member.type]
+          }
           trailing={<Icon name="create-outline" size={20} color="textMuted" />}
           onPress={() => promptForName(member)}
         />
