@@ -221,6 +221,57 @@ describe('saving', () => {
   });
 });
 
+describe('over the Inventory', () => {
+  it('withdraws Undo, which the open form would overwrite', async () => {
+    await openInventory({ items: [createFoodItem({ quantity: 12 })] });
+    await pressButton('Use one: Rice');
+
+    await pressButton(/^Rice,/);
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+
+  it('shows a new item that the search would have hidden', async () => {
+    await openInventory({ items: [createFoodItem()] });
+    await fillField('Search supplies', 'rice');
+
+    await startNewItem();
+    await fillField('Name', 'Honey');
+    await pressButton('Save');
+
+    expect(screen.getByRole('button', { name: /^Honey,/ })).toBeVisible();
+  });
+
+  it('keeps the filter when it shows the new item', async () => {
+    await openInventory({ items: [createWaterItem()] });
+    await pressButton('Food');
+
+    await startNewItem();
+    await fillField('Name', 'Honey');
+    await pressButton('Save');
+
+    expect(screen.queryByText('Bottled water')).toBeNull();
+  });
+
+  it('shows the first item added after a filtered list was emptied', async () => {
+    await renderApp(
+      createSeededServices({
+        items: [createFoodItem({ expiryDate: '2027-03-09' })],
+      }),
+    );
+    await pressButton(/^1 item already expired/);
+    await pressButton(/^Rice,/);
+    await pressButton('Delete item');
+    await pressButton('Delete');
+
+    await startNewItem();
+    await fillField('Name', 'Honey');
+    await pressButton('Save');
+
+    expect(screen.getByRole('button', { name: /^Honey,/ })).toBeVisible();
+  });
+});
+
 describe.each(TIME_ZONES)('in %s', timeZone => {
   installTimeZone(timeZone);
 

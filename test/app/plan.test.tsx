@@ -198,12 +198,25 @@ describe('shopping list', () => {
     expect(screen.queryByText('Crackers, 3 boxes')).toBeNull();
   });
 
+  it('asks for the date before an expired item is replaced', async () => {
+    await openPlan({ items: [...STOCK, EXPIRED_CRACKERS] });
+
+    await pressButton(/^Crackers, 3 boxes/);
+    await pressButton(/^Replace it/);
+    await pressButton('Save');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'Set the new expiry date, or choose None',
+    );
+  });
+
   it('keeps an item when another of it is added', async () => {
     await openPlan({ items: [...STOCK, EXPIRED_CRACKERS] });
 
     await pressButton(/^Crackers, 3 boxes/);
     await pressButton(/^Add another/);
     await fillField('Quantity', '3');
+    await pressButton('+1 year');
     await pressButton('Save');
 
     expect(screen.getByText('Food lasts 24.1 days')).toBeVisible();

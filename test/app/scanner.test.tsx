@@ -81,6 +81,7 @@ describe('a known code', () => {
 
     await scanCode();
     await pressButton('Add another of this');
+    await pressButton('None');
     await pressButton('Save');
 
     expect(

@@ -82,13 +82,17 @@ describe('setUnit', () => {
   it('clears filled-in litres when the unit becomes a container', () => {
     expect(setUnit(createWaterForm('L', 1), 'bottles').amountPerUnit).toBe('');
   });
+
+  it('asks about typed litres when the unit becomes a container', () => {
+    const values = setUnit(createWaterForm('L', 1.5), 'bottles');
+
+    expect(isAmountStale(values)).toBe(true);
+  });
 });
 
 describe('setCategory', () => {
   it('drops the figure that no longer applies', () => {
-    const draft = toDraft(
-      setCategory(createFoodForm('cans', 500), 'water', true),
-    );
+    const draft = toDraft(setCategory(createFoodForm('cans', 500), 'water'));
 
     expect(draft).toMatchObject({
       kcalPerUnit: null,
@@ -98,17 +102,54 @@ describe('setCategory', () => {
   });
 
   it('replaces the default unit', () => {
-    expect(setCategory(emptyForm, 'ammunition', false).unit).toBe('rounds');
+    expect(setCategory(emptyForm, 'ammunition').unit).toBe('rounds');
   });
 
   it('keeps the unit of a stored item', () => {
-    expect(setCategory(createFoodForm('pcs', 500), 'water', true).unit).toBe(
-      'pcs',
+    expect(setCategory(createFoodForm('pcs', 500), 'water').unit).toBe('pcs');
+  });
+
+  it('keeps a chosen unit that is also the default', () => {
+    expect(setCategory(setUnit(emptyForm, 'pcs'), 'medicine').unit).toBe('pcs');
+  });
+
+  it('restores the figure on a return to the category', () => {
+    const values = ['water', 'fuel', 'food'].reduce(
+      setCategory,
+      createFoodForm('cans', 500),
     );
+
+    expect(values.amountPerUnit).toBe('500');
+  });
+
+  it('converts a restored figure to the current unit', () => {
+    const values = setUnit(
+      setCategory(createFoodForm('kg', 3650), 'fuel'),
+      'g',
+    );
+
+    expect(setCategory(values, 'food').amountPerUnit).toBe('3.65');
+  });
+
+  it('restores the unit of a staple on a return to food', () => {
+    const values = ['water', 'food'].reduce(
+      setCategory,
+      selectStaple(emptyForm, RICE),
+    );
+
+    expect(toDraft(values)).toMatchObject({ unit: 'kg', kcalPerUnit: 3650 });
   });
 });
 
 describe('selectStaple', () => {
+  it('keeps the unit of a stored item', () => {
+    expect(selectStaple(createFoodForm('pcs', null), RICE).unit).toBe('pcs');
+  });
+
+  it('replaces the unit that another staple filled in', () => {
+    expect(selectStaple(selectStaple(emptyForm, RICE), TUNA).unit).toBe('cans');
+  });
+
   it('fills in kcal per kg and no expiry date', () => {
     expect(toDraft(selectStaple(emptyForm, RICE))).toMatchObject({
       name: 'White rice',
@@ -148,18 +189,42 @@ describe('selectStaple', () => {
   });
 });
 
-it('selectEarlierItem copies the product but not the batch', () => {
-  const earlierItem = createFoodItem({
-    unit: 'bags',
-    quantity: 9,
-    expiryDate: '2028-01-01',
+describe('selectEarlierItem', () => {
+  it('copies the product but not the batch', () => {
+    const earlierItem = createFoodItem({
+      unit: 'bags',
+      quantity: 9,
+      expiryDate: '2028-01-01',
+    });
+
+    expect(toDraft(selectEarlierItem(emptyForm, earlierItem))).toMatchObject({
+      name: 'Rice',
+      unit: 'bags',
+      kcalPerUnit: 2000,
+      quantity: 1,
+      expiryDate: null,
+    });
   });
 
-  expect(toDraft(selectEarlierItem(emptyForm, earlierItem))).toMatchObject({
-    name: 'Rice',
-    unit: 'bags',
-    kcalPerUnit: 2000,
-    quantity: 1,
-    expiryDate: null,
+  it.each([
+    ['', '5000112637922'],
+    ['50487066', '50487066'],
+  ])(
+    'with the barcode %p entered, gives the barcode %p',
+    (barcode, expected) => {
+      const earlierItem = createFoodItem({ barcode: '5000112637922' });
+
+      expect(
+        selectEarlierItem({ ...emptyForm, barcode }, earlierItem).barcode,
+      ).toBe(expected);
+    },
+  );
+
+  it('converts the figure to the unit of a stored item', () => {
+    const earlierItem = createFoodItem({ unit: 'kg', kcalPerUnit: 3650 });
+
+    expect(
+      toDraft(selectEarlierItem(createFoodForm('g', null), earlierItem)),
+    ).toMatchObject({ unit: 'g', kcalPerUnit: 3.65 });
   });
 });

@@ -20,10 +20,6 @@ function isSameUnit(first: string, second: string): boolean {
   return toKey(first) === toKey(second);
 }
 
-function hasDefaultUnit({ unit, category }: ItemFormValues): boolean {
-  return unit === SUGGESTED_UNITS[category][0];
-}
-
 /** Returns `amountBasis` expressed in the current unit, or null when only the user can know it. */
 function deriveAmount({
   category,
@@ -34,14 +30,16 @@ function deriveAmount({
     return amountBasis.amount;
   }
   const impliedAmount = getImpliedAmount(category, unit);
-  const wasImplied = getImpliedAmount(category, amountBasis.unit) !== '';
-  if (impliedAmount !== '' || wasImplied || amountBasis.amount === '') {
+  const amount = parseNumberField(amountBasis.amount);
+  const wasImplied =
+    formatComputedAmount(amount) ===
+    getImpliedAmount(category, amountBasis.unit);
+  if (impliedAmount !== '' || wasImplied || amount === null) {
     return impliedAmount;
   }
   const from = findMeasure(amountBasis.unit);
   const to = findMeasure(unit);
-  const amount = parseNumberField(amountBasis.amount);
-  if (!from || !to || from.dimension !== to.dimension || amount === null) {
+  if (!from || !to || from.dimension !== to.dimension) {
     return null;
   }
   return formatComputedAmount((amount * to.size) / from.size);
@@ -100,35 +98,44 @@ export function setPackageSize(
     : values;
 }
 
+function applyAmountBasis(values: ItemFormValues): ItemFormValues {
+  return {
+    ...values,
+    amountPerUnit: deriveAmount(values) ?? values.amountBasis.amount,
+  };
+}
+
 export function setUnit(values: ItemFormValues, unit: string): ItemFormValues {
-  const next = { ...values, unit };
+  const next = { ...values, unit, isUnitChosen: true };
   if (values.staple) {
     const text = isSameUnit(unit, values.unit) ? values.packageSize.text : '';
     return applyStaple(next, values.staple, { ...values.packageSize, text });
   }
-  return {
-    ...next,
-    amountPerUnit: deriveAmount(next) ?? values.amountBasis.amount,
-  };
+  return applyAmountBasis(next);
 }
 
-/** Drops the per-unit amount, and replaces a unit that the user has not chosen. */
+/** Swaps the per-unit amount for that of `category`, and replaces a unit that the user has not chosen. */
 export function setCategory(
   values: ItemFormValues,
   category: Category,
-  isUnitChosen: boolean,
 ): ItemFormValues {
   if (category === values.category) {
     return values;
   }
-  const unit =
-    isUnitChosen || !hasDefaultUnit(values)
-      ? values.unit
-      : SUGGESTED_UNITS[category][0];
-  return setAmount(
-    { ...values, category, unit },
-    getImpliedAmount(category, unit),
-  );
+  const amountBasis = values.amountBasisByCategory[category] ?? {
+    amount: '',
+    unit: SUGGESTED_UNITS[category][0],
+  };
+  return applyAmountBasis({
+    ...setAmount(values, ''),
+    category,
+    unit: values.isUnitChosen ? values.unit : amountBasis.unit,
+    amountBasis,
+    amountBasisByCategory: {
+      ...values.amountBasisByCategory,
+      [values.category]: values.amountBasis,
+    },
+  });
 }
 
 export function selectStaple(
@@ -136,7 +143,7 @@ export function selectStaple(
   staple: Staple,
 ): ItemFormValues {
   const usualUnit = /canned/i.test(staple.name) ? 'cans' : 'kg';
-  const unit = hasDefaultUnit(values) ? usualUnit : values.unit;
+  const unit = values.isUnitChosen ? values.unit : usualUnit;
   return applyStaple(
     { ...values, name: staple.name, category: 'food', unit },
     staple,
@@ -150,12 +157,15 @@ export function selectEarlierItem(
   item: ItemDraft,
 ): ItemFormValues {
   const earlier = toFormValues(item);
-  return {
+  return applyAmountBasis({
     ...earlier,
     quantity: values.quantity,
+    unit: values.isUnitChosen ? values.unit : earlier.unit,
+    isUnitChosen: values.isUnitChosen,
     expiryDate: values.expiryDate,
-    barcode: values.barcode,
+    isExpiryPending: values.isExpiryPending,
+    barcode: values.barcode || earlier.barcode,
     notes: values.notes,
     storageLocation: values.storageLocation || earlier.storageLocation,
-  };
+  });
 }

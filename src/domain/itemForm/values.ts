@@ -11,20 +11,31 @@ export interface PackageSize {
   unit: string;
 }
 
+/** An `amountPerUnit` that was entered or confirmed, and the unit at that time. */
+interface AmountBasis {
+  amount: string;
+  unit: string;
+}
+
 /** The Item Editor's state. Numbers are text, as typed. */
 export interface ItemFormValues {
   name: string;
   category: Category;
   quantity: string;
   unit: string;
+  /** While false, a category or a name suggestion may replace `unit`. */
+  isUnitChosen: boolean;
   /** kcal for food, litres for water, and empty for other categories. */
   amountPerUnit: string;
-  /** The last `amountPerUnit` that was entered or confirmed, and its unit. */
-  amountBasis: { amount: string; unit: string };
+  amountBasis: AmountBasis;
+  /** Restored when the user returns to a category. Never saved. */
+  amountBasisByCategory: Partial<Record<Category, AmountBasis>>;
   /** While set, `amountPerUnit` is derived from it. */
   staple: Staple | null;
   packageSize: PackageSize;
   expiryDate: IsoDate | null;
+  /** True for a new batch of a dated product, until a date or None is chosen. */
+  isExpiryPending: boolean;
   reminderDays: string;
   storageLocation: string;
   barcode: string;
@@ -86,11 +97,15 @@ export function toFormValues(draft: ItemDraft): ItemFormValues {
     category: draft.category,
     quantity: formatEditableNumber(draft.quantity),
     unit: draft.unit,
+    // Only a blank form has no name.
+    isUnitChosen: draft.name !== '',
     amountPerUnit,
     amountBasis: { amount: amountPerUnit, unit: draft.unit },
+    amountBasisByCategory: {},
     staple: null,
     packageSize: EMPTY_PACKAGE_SIZE,
     expiryDate: draft.expiryDate,
+    isExpiryPending: false,
     reminderDays: formatEditableNumber(draft.reminderDays),
     storageLocation: draft.storageLocation ?? '',
     barcode: draft.barcode ?? '',

@@ -8,12 +8,16 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { EMPTY_FILTER, type ItemGroup } from '@/domain/inventoryList';
+import {
+  EMPTY_FILTER,
+  type InventoryView,
+  type ItemGroup,
+} from '@/domain/inventoryList';
 import type { Item } from '@/domain/model';
 import { sizes } from '@/theme';
 import type { InventoryParams } from '@/types/navigation';
 
-import { useInventoryView } from '../hooks/useInventoryView';
+import type { FilterState } from '../hooks/useInventoryView';
 import { ADD_BUTTON_CLEARANCE } from './AddItemButton';
 import { CategoryHeader } from './CategoryHeader';
 import { InventoryFilters } from './InventoryFilters';
@@ -32,14 +36,19 @@ const getRowKey = (row: Row): string =>
   isItem(row) ? `item:${row.id}` : row.category;
 const getRowType = (row: Row): string => (isItem(row) ? 'item' : 'header');
 
-export function InventoryList({
-  params,
-}: {
+interface InventoryListProps extends FilterState, InventoryView {
+  /** A change scrolls the list to the top. */
   params: InventoryParams | undefined;
-}) {
+}
+
+export function InventoryList({
+  groups,
+  statusCounts,
+  filter,
+  updateFilter,
+  params,
+}: InventoryListProps) {
   const listRef = useRef<FlashListRef<Row>>(null);
-  const { groups, statusCounts, filter, updateFilter } =
-    useInventoryView(params);
   const rows = useMemo(
     () =>
       groups.reduce<Row[]>(

@@ -24,7 +24,9 @@ export function BarcodeField() {
           icon="barcode-outline"
           color="primary"
           label="Scan the barcode"
-          onPress={() => navigation.push('Scanner', { returnsToEditor: true })}
+          onPress={() =>
+            navigation.navigate('Scanner', { returnsToEditor: true })
+          }
         />
       }
     />

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -18,6 +18,7 @@ import { colors, CONTROL_MAX_FONT_SCALE, radius, spacing } from '@/theme';
 
 import { FieldRow, useFieldWidth } from './FieldRow';
 import { FormTextField } from './FormTextField';
+import { useFormChange } from './itemForm';
 
 const SHORTCUTS = [
   { label: '+6 months', monthCount: 6 },
@@ -29,26 +30,24 @@ const SHORTCUTS = [
 const CONTROL_WIDTH = 54;
 const TEXT_WIDTH = 100;
 
-export function ExpiryFields({
-  expectsExpiryDate,
-}: {
-  expectsExpiryDate: boolean;
-}) {
+export function ExpiryFields() {
   const { DatePicker } = useServices();
   const today = useToday();
+  const applyChange = useFormChange();
   const width = useFieldWidth(CONTROL_WIDTH, TEXT_WIDTH);
   const { field, fieldState } = useController<ItemFormValues, 'expiryDate'>({
     name: 'expiryDate',
   });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const [isAwaitingDate, setIsAwaitingDate] = useState(expectsExpiryDate);
-  const emptyText = isAwaitingDate ? 'Set new date' : 'No expiry';
+  const isPending = useWatch<ItemFormValues, 'isExpiryPending'>({
+    name: 'isExpiryPending',
+  });
+  const emptyText = isPending ? 'Set new date' : 'No expiry';
   const text = field.value === null ? emptyText : formatDate(field.value);
 
-  function selectDate(date: IsoDate | null): void {
+  function selectDate(expiryDate: IsoDate | null): void {
     setIsPickerOpen(false);
-    setIsAwaitingDate(false);
-    field.onChange(date);
+    applyChange(values => ({ ...values, expiryDate, isExpiryPending: false }));
   }
 
   function openPicker(): void {
@@ -63,10 +62,14 @@ export function ExpiryFields({
           <Touchable
             aria-label={`Expires: ${text}`}
             onPress={openPicker}
-            style={[styles.box, isAwaitingDate && styles.awaiting]}
+            style={[
+              styles.box,
+              isPending && styles.pending,
+              fieldState.invalid && styles.error,
+            ]}
           >
             <AppText
-              color={isAwaitingDate ? 'primary' : 'text'}
+              color={isPending ? 'primary' : 'text'}
               maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
             >
               {text}
@@ -86,7 +89,7 @@ export function ExpiryFields({
       <ChipRow>
         <Chip
           label="None"
-          isSelected={field.value === null && !isAwaitingDate}
+          isSelected={field.value === null && !isPending}
           onPress={() => selectDate(null)}
         />
         {SHORTCUTS.map(({ label, monthCount }) => {
@@ -125,5 +128,6 @@ const styles = StyleSheet.create({
     borderColor: colors.borderStrong,
     borderRadius: radius.control,
   },
-  awaiting: { borderColor: colors.primary },
+  pending: { borderColor: colors.primary },
+  error: { borderColor: colors.danger },
 });

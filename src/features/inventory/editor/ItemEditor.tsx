@@ -81,14 +81,14 @@ export function ItemEditor({
   return (
     <FormProvider {...form}>
       <ScrollScreen header={header} footer={footer}>
-        <NameField />
-        <CategoryField isUnitChosen={!isNew} />
+        <NameField autoFocus={subject.initialValues.name === ''} />
+        <CategoryField />
         <FieldRow>
           <QuantityField />
           <UnitField />
         </FieldRow>
         <AmountField />
-        <ExpiryFields expectsExpiryDate={subject.expectsExpiryDate} />
+        <ExpiryFields />
         <LocationField />
         <PhotoField photos={photos} onChange={setPhotos} />
         <BarcodeField />

@@ -11,7 +11,7 @@ interface Measurement<Unit> {
 
 interface MeasuredFieldProps<Unit> extends Pick<
   TextFieldProps,
-  'ref' | 'label' | 'hint' | 'error'
+  'ref' | 'label' | 'error'
 > {
   units: readonly Unit[];
   measurement: Measurement<Unit>;

@@ -16,7 +16,7 @@ import { useAppStore } from '@/hooks/useAppStore';
 import { FormTextField } from './FormTextField';
 import { useFormChange } from './itemForm';
 
-export function NameField() {
+export function NameField({ autoFocus }: { autoFocus: boolean }) {
   const store = useAppStore();
   const applyChange = useFormChange();
   const nameIndex = useRef<NameIndex>(null);
@@ -45,6 +45,7 @@ export function NameField() {
         label="Name"
         placeholder="e.g. rice, water, bandages"
         autoCorrect={false}
+        autoFocus={autoFocus}
         onChangeText={handleNameChange}
       />
       {suggestions.length > 0 && (

@@ -1,4 +1,5 @@
 import { useController } from 'react-hook-form';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { formatKcal } from '@/domain/formatting';
@@ -26,24 +27,23 @@ export function StapleDetails({
   });
   const source = `${staple.name}: ${formatKcal(staple.kcalPer100g)} per 100 g${staple.isDrained ? ' drained' : ''} (USDA)`;
 
-  if (!needsPackageSize({ staple, unit })) {
-    return (
+  return (
+    <View>
+      {needsPackageSize({ staple, unit }) && (
+        <MeasuredField
+          ref={field.ref}
+          label={`${staple.isDrained ? 'Drained weight' : 'Weight'} per ${formatUnitName(unit)}`}
+          error={fieldState.error?.message}
+          units={WEIGHT_UNITS}
+          measurement={field.value}
+          onMeasurementChange={packageSize =>
+            applyChange(values => setPackageSize(values, packageSize))
+          }
+        />
+      )}
       <AppText variant="caption" color="textMuted">
         {source}
       </AppText>
-    );
-  }
-  return (
-    <MeasuredField
-      ref={field.ref}
-      label={`${staple.isDrained ? 'Drained weight' : 'Weight'} per ${formatUnitName(unit)}`}
-      hint={source}
-      error={fieldState.error?.message}
-      units={WEIGHT_UNITS}
-      measurement={field.value}
-      onMeasurementChange={packageSize =>
-        applyChange(values => setPackageSize(values, packageSize))
-      }
-    />
+    </View>
   );
 }

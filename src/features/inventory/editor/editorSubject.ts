@@ -1,5 +1,9 @@
-import { createDefaultDraft } from '@/domain/itemForm/values';
-import type { Item, ItemDraft } from '@/domain/model';
+import {
+  createDefaultDraft,
+  toFormValues,
+  type ItemFormValues,
+} from '@/domain/itemForm/values';
+import type { Item } from '@/domain/model';
 import type { AppState } from '@/store/appStore';
 import { findItem } from '@/store/itemActions';
 import type { ItemEditorParams } from '@/types/navigation';
@@ -7,9 +11,14 @@ import type { ItemEditorParams } from '@/types/navigation';
 export interface EditorSubject {
   /** Undefined for a new item. */
   item?: Item;
-  initialDraft: ItemDraft;
-  /** The source item had an expiry date, which `initialDraft` omits. */
-  expectsExpiryDate: boolean;
+  initialValues: ItemFormValues;
+}
+
+function createBatchValues(product: Item, quantity: number): ItemFormValues {
+  return {
+    ...toFormValues({ ...product, quantity, expiryDate: null }),
+    isExpiryPending: product.expiryDate !== null,
+  };
 }
 
 /** Returns null when `params.itemId` names an item that no longer exists. */
@@ -21,26 +30,19 @@ export function getEditorSubject(
   const template = findItem(state, params.templateItemId);
 
   if (item && params.isRestocking) {
-    const initialDraft = {
-      ...item,
-      expiryDate: null,
-      quantity: item.quantity || 1,
-    };
-    return { item, initialDraft, expectsExpiryDate: item.expiryDate !== null };
+    return { item, initialValues: createBatchValues(item, item.quantity || 1) };
   }
   if (params.itemId !== undefined) {
-    return item ? { item, initialDraft: item, expectsExpiryDate: false } : null;
+    return item ? { item, initialValues: toFormValues(item) } : null;
   }
   if (template) {
-    const initialDraft = { ...template, expiryDate: null, quantity: 1 };
-    return { initialDraft, expectsExpiryDate: template.expiryDate !== null };
+    return { initialValues: createBatchValues(template, 1) };
   }
   const defaults = createDefaultDraft(
     params.initialValues?.category ?? 'food',
     state.settings.defaultReminderDays,
   );
   return {
-    initialDraft: { ...defaults, ...params.initialValues },
-    expectsExpiryDate: false,
+    initialValues: toFormValues({ ...defaults, ...params.initialValues }),
   };
 }

@@ -50,6 +50,12 @@ export const resolveItemForm: Resolver<
   ) {
     errors.packageSize = { type: 'number', message: 'Weight must be a number' };
   }
+  if (values.isExpiryPending) {
+    errors.expiryDate = {
+      type: 'pending',
+      message: 'Set the new expiry date, or choose None',
+    };
+  }
   return Object.keys(errors).length > 0
     ? { values: {}, errors }
     : { values: draft, errors: {} };

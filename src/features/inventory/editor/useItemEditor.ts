@@ -1,12 +1,13 @@
 import { useEffect, useRef, useState } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useForm, type FieldErrors, type UseFormReturn } from 'react-hook-form';
 
-import { reportSaveFailure, showToast } from '@/components/toast';
 import {
-  toDraft,
-  toFormValues,
-  type ItemFormValues,
-} from '@/domain/itemForm/values';
+  hideToast,
+  reportSaveFailure,
+  showErrorToast,
+  showToast,
+} from '@/components/toast';
+import { toDraft, type ItemFormValues } from '@/domain/itemForm/values';
 import type { ItemDraft } from '@/domain/model';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useItemActions } from '@/hooks/useItemActions';
@@ -28,14 +29,20 @@ interface ItemEditorState {
   requestDelete(): Promise<void>;
 }
 
+/** The form scrolls to an invalid text field, but the date is a button and can be off screen. */
+function reportExpiryError({ expiryDate }: FieldErrors<ItemFormValues>): void {
+  if (expiryDate?.message) {
+    showErrorToast(expiryDate.message);
+  }
+}
+
 export function useItemEditor(
-  { item, initialDraft }: EditorSubject,
+  { item, initialValues }: EditorSubject,
   scannedBarcode: string | undefined,
 ): ItemEditorState {
   const store = useAppStore();
   const navigation = useRootNavigation();
   const { confirmDelete } = useItemActions();
-  const [initialValues] = useState(() => toFormValues(initialDraft));
   const [initialPhotos] = useState(() =>
     (item?.photoUris ?? []).map((fileName): PhotoDraft => ({
       kind: 'stored',
@@ -55,6 +62,9 @@ export function useItemEditor(
       JSON.stringify([toDraft(form.getValues()), photos]) !==
       JSON.stringify([toDraft(initialValues), initialPhotos]),
   );
+
+  // Save would overwrite an Undo that is tapped while the form is open.
+  useEffect(hideToast, []);
 
   useEffect(() => {
     if (scannedBarcode !== undefined) {
@@ -97,7 +107,10 @@ export function useItemEditor(
     photos,
     setPhotos,
     submit: destination =>
-      form.handleSubmit(draft => saveDraft(draft, destination))(),
+      form.handleSubmit(
+        draft => saveDraft(draft, destination),
+        reportExpiryError,
+      )(),
     async requestDelete() {
       if (item && (await confirmDelete(item))) {
         closeEditor('previousScreen');

@@ -7,6 +7,7 @@ import {
   type InventoryFilter,
   type InventoryView,
 } from '@/domain/inventoryList';
+import type { Item } from '@/domain/model';
 import { useAppState } from '@/hooks/useAppStore';
 import { useToday } from '@/hooks/useToday';
 import type { InventoryParams } from '@/types/navigation';
@@ -24,7 +25,17 @@ function toFilter(params: InventoryParams | undefined): InventoryFilter {
   };
 }
 
-/** New route `params` replace the filter that the user has set. */
+function listsNewestItem(
+  { groups }: InventoryView,
+  items: readonly Item[],
+): boolean {
+  const newestItem = items.reduce((newest, item) =>
+    item.createdAt > newest.createdAt ? item : newest,
+  );
+  return groups.some(group => group.items.includes(newestItem));
+}
+
+/** New route `params` replace the filter, and a new item clears a filter that would hide it. */
 export function useInventoryView(
   params: InventoryParams | undefined,
 ): FilterState & InventoryView {
@@ -46,6 +57,15 @@ export function useInventoryView(
     () => filterInventory(index, filter, today),
     [index, filter, today],
   );
+
+  const [itemCount, setItemCount] = useState(items.length);
+  if (items.length !== itemCount) {
+    setItemCount(items.length);
+    if (items.length > itemCount && !listsNewestItem(view, items)) {
+      setFilter(EMPTY_FILTER);
+    }
+  }
+
   return {
     ...view,
     filter,

@@ -59,21 +59,23 @@ export function PhotoField({ photos, onChange }: PhotoFieldProps) {
             onRemove={() => removePhoto(photo)}
           />
         ))}
-        <AddPhotoTile
-          icon="camera-outline"
-          label="Take photo"
-          isAtLimit={freeCount === 0}
-          isDisabled={isPicking}
-          onPress={openCamera}
-        />
-        <AddPhotoTile
-          icon="images-outline"
-          label="Choose from library"
-          isAtLimit={freeCount === 0}
-          isDisabled={isPicking}
-          isBusy={isPicking}
-          onPress={openLibrary}
-        />
+        <View style={styles.addTiles}>
+          <AddPhotoTile
+            icon="camera-outline"
+            label="Take photo"
+            isAtLimit={freeCount === 0}
+            isDisabled={isPicking}
+            onPress={openCamera}
+          />
+          <AddPhotoTile
+            icon="images-outline"
+            label="Choose from library"
+            isAtLimit={freeCount === 0}
+            isDisabled={isPicking}
+            isBusy={isPicking}
+            onPress={openLibrary}
+          />
+        </View>
       </View>
     </View>
   );
@@ -82,4 +84,5 @@ export function PhotoField({ photos, onChange }: PhotoFieldProps) {
 const styles = StyleSheet.create({
   // Each tile has its own top margin, which also separates it from the label.
   tiles: { flexDirection: 'row', flexWrap: 'wrap', marginTop: -spacing.sm },
+  addTiles: { flexDirection: 'row' },
 });
