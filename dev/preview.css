@@ -44,6 +44,7 @@ body {
   flex-direction: column;
   min-width: 0;
   overflow: clip;
+  user-select: none;
 }
 
 /* A phone draws neither scroll bars nor focus rings on inputs. */
@@ -67,6 +68,7 @@ textarea {
     background: #1b1b1b;
   }
   #phone {
+    position: relative;
     flex: none;
     box-sizing: border-box;
     width: 402px;
@@ -76,11 +78,30 @@ textarea {
     border: 6px solid #3a3a3a;
     border-radius: 48px;
   }
+  /* The home indicator. */
+  #phone::after {
+    position: absolute;
+    inset: auto 128px 8px;
+    height: 5px;
+    border-radius: 3px;
+    background: #fff;
+    content: '';
+  }
   #panel {
     display: block;
     width: 380px;
     max-height: calc(100vh - 24px);
     overflow-y: auto;
+  }
+}
+
+@media (min-width: 1240px) {
+  #panel {
+    width: 772px;
+  }
+  #panel .sections {
+    columns: 2;
+    column-gap: 12px;
   }
 }
 
@@ -93,6 +114,7 @@ textarea {
   padding: 12px 14px;
   border-radius: 12px;
   background: #262626;
+  break-inside: avoid;
 }
 #panel h2 {
   margin: 0 0 6px;
@@ -105,6 +127,12 @@ textarea {
   justify-content: space-between;
   gap: 12px;
   min-height: 30px;
+}
+#panel .list {
+  display: grid;
+  gap: 4px;
+  max-height: 180px;
+  overflow-y: auto;
 }
 #panel .links {
   display: flex;
@@ -119,6 +147,12 @@ textarea {
   text-align: right;
   overflow-wrap: anywhere;
 }
+#panel .lit {
+  color: #ff8a3d;
+}
+#panel button:disabled {
+  opacity: 0.4;
+}
 #panel input {
   accent-color: #ff6a00;
 }
@@ -130,4 +164,13 @@ textarea {
   color: inherit;
   background: #1b1b1b;
   font: inherit;
+}
+
+/*
+ * A phone keeps the layout of a covered screen. The web navigator removes it,
+ * and a list that then measures its rows at zero height mounts all of them.
+ */
+#app [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
 }

@@ -10,11 +10,13 @@ export function DevicePanel({ services }: SectionProps) {
   return (
     <>
       <h1>Device</h1>
-      <SystemSection services={services} />
-      <FieldSection services={services} />
-      <CameraSection services={services} />
-      <AlertsSection services={services} />
-      <FilesSection services={services} />
+      <div className="sections">
+        <SystemSection services={services} />
+        <FieldSection services={services} />
+        <CameraSection services={services} />
+        <AlertsSection services={services} />
+        <FilesSection services={services} />
+      </div>
     </>
   );
 }

@@ -39,6 +39,48 @@ export function Readout({ label, value }: { label: string; value: ReactNode }) {
   );
 }
 
+interface ToggleProps {
+  label: string;
+  isChecked: boolean;
+  onChange(isChecked: boolean): void;
+}
+
+export function Toggle({ label, isChecked, onChange }: ToggleProps) {
+  return (
+    <PanelRow label={label}>
+      <input
+        type="checkbox"
+        aria-label={label}
+        checked={isChecked}
+        onChange={() => onChange(!isChecked)}
+      />
+    </PanelRow>
+  );
+}
+
+interface SelectProps {
+  label: string;
+  value: string | undefined;
+  options: readonly string[];
+  onChange(value: string): void;
+}
+
+export function Select({ label, value, options, onChange }: SelectProps) {
+  return (
+    <PanelRow label={label}>
+      <select
+        aria-label={label}
+        value={value}
+        onChange={({ target }) => onChange(target.value)}
+      >
+        {options.map(option => (
+          <option key={option}>{option}</option>
+        ))}
+      </select>
+    </PanelRow>
+  );
+}
+
 interface BoundControlProps<State, Key> {
   label: string;
   state: StoreApi<State>;
@@ -51,18 +93,14 @@ export function StateToggle<State>({
   state,
   field,
 }: BoundControlProps<State, keyof State>) {
-  const isChecked = useStore(state, current => Boolean(current[field]));
   return (
-    <PanelRow label={label}>
-      <input
-        type="checkbox"
-        aria-label={label}
-        checked={isChecked}
-        onChange={() =>
-          state.setState(current => ({ ...current, [field]: !isChecked }))
-        }
-      />
-    </PanelRow>
+    <Toggle
+      label={label}
+      isChecked={useStore(state, current => Boolean(current[field]))}
+      onChange={value =>
+        state.setState(current => ({ ...current, [field]: value }))
+      }
+    />
   );
 }
 
@@ -80,20 +118,31 @@ export function StateSelect<State, Key extends keyof State>({
   field,
   options,
 }: StateSelectProps<State, Key>) {
-  const value = useStore(state, current => String(current[field]));
   return (
-    <PanelRow label={label}>
-      <select
-        aria-label={label}
-        value={value}
-        onChange={({ target }) =>
-          state.setState(current => ({ ...current, [field]: target.value }))
-        }
-      >
-        {options.map(option => (
-          <option key={option}>{option}</option>
-        ))}
-      </select>
-    </PanelRow>
+    <Select
+      label={label}
+      value={useStore(state, current => String(current[field]))}
+      options={options}
+      onChange={value =>
+        state.setState(current => ({ ...current, [field]: value }))
+      }
+    />
   );
+}
+
+/**
+ * Wraps controls that stand for the phone's settings. The app is in the
+ * background while one changes, because it reads them again only on return.
+ */
+export function SystemSettings({
+  lifecycle,
+  children,
+}: PropsWithChildren<Pick<FakeServices, 'lifecycle'>>) {
+  function leaveAppBriefly(): void {
+    if (lifecycle.isActive()) {
+      lifecycle.state.setState({ isActive: false });
+      setTimeout(() => lifecycle.state.setState({ isActive: true }));
+    }
+  }
+  return <div onChangeCapture={leaveAppBriefly}>{children}</div>;
 }

@@ -29,6 +29,29 @@ test('the panel drives the location permission', async ({ page }) => {
   ).toBeVisible();
 });
 
+test('the panel drives the camera permission during SOS', async ({ page }) => {
+  await page.setViewportSize({ width: 1100, height: 900 });
+  await page.goto('/?scenario=empty');
+  await getButton(page, 'SOS').click();
+  await getButton(page, 'Use flashlight').waitFor();
+
+  await page.getByLabel('Camera permission').selectOption('granted');
+
+  await expect(page.getByText('Flashlight and vibration')).toBeVisible();
+});
+
+for (const scenario of ['empty', 'household']) {
+  test(`SOS needs no scrolling at 320 × 568 in the ${scenario} scenario`, async ({
+    page,
+  }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+
+    await page.goto(`/?scenario=${scenario}`);
+
+    await expect(getButton(page, 'SOS')).toBeInViewport({ ratio: 0.99 });
+  });
+}
+
 test('without a map app, the sheet copies the coordinates', async ({
   page,
 }) => {

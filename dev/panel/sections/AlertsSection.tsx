@@ -9,6 +9,7 @@ import {
   type SectionProps,
   StateSelect,
   StateToggle,
+  SystemSettings,
 } from '../controls';
 
 const PERMISSIONS = ['granted', 'denied', 'undetermined'] as const;
@@ -30,15 +31,9 @@ export function AlertsSection({
     (first, second) => first.timestamp - second.timestamp,
   );
 
-  /** A phone's settings change only while the app is in the background. */
-  function returnFromSettings(): void {
-    lifecycle.state.setState({ isActive: false });
-    lifecycle.state.setState({ isActive: true });
-  }
-
   return (
     <PanelSection title="Alerts">
-      <div onChange={returnFromSettings}>
+      <SystemSettings lifecycle={lifecycle}>
         <StateSelect
           label="Notification permission"
           state={state}
@@ -55,9 +50,9 @@ export function AlertsSection({
           state={state}
           field="isExact"
         />
-      </div>
+      </SystemSettings>
       <StateSelect
-        label="Answer to the notification prompt"
+        label="Answer to the prompt"
         state={state}
         field="promptAnswer"
         options={PERMISSIONS}
@@ -81,7 +76,7 @@ export function AlertsSection({
         </PanelRow>
       ))}
       <Readout label="Pending alerts" value={pending.length} />
-      <div style={listStyle}>
+      <div className="list">
         {sortedPending.map(notification => (
           <PanelRow
             key={notification.id}
@@ -99,10 +94,3 @@ export function AlertsSection({
     </PanelSection>
   );
 }
-
-const listStyle = {
-  display: 'grid',
-  gap: 4,
-  maxHeight: 180,
-  overflowY: 'auto',
-} as const;

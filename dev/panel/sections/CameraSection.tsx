@@ -5,14 +5,16 @@ import { SAMPLE_BARCODE } from '../../pictures/samplePictures';
 import {
   PanelRow,
   PanelSection,
+  Select,
   StateSelect,
   StateToggle,
+  SystemSettings,
   type SectionProps,
 } from '../controls';
 
-const SELECTION_COUNTS = [0, 1, 2, 3, 4, 5];
+const SELECTION_COUNTS = ['0', '1', '2', '3', '4', '5'];
 
-function CameraControls({ services: { camera } }: SectionProps) {
+function CameraControls({ services: { camera, lifecycle } }: SectionProps) {
   const [barcode, setBarcode] = useState(SAMPLE_BARCODE);
   const isRunning = useStore(camera.state, state => state.sessionCount > 0);
   return (
@@ -31,24 +33,30 @@ function CameraControls({ services: { camera } }: SectionProps) {
           Scan code
         </button>
       </PanelRow>
+      <SystemSettings lifecycle={lifecycle}>
+        <StateSelect
+          label="Camera permission"
+          state={camera.state}
+          field="permission"
+          options={['undetermined', 'granted', 'denied']}
+        />
+        <StateToggle
+          label="Has a camera"
+          state={camera.state}
+          field="hasCamera"
+        />
+        <StateToggle
+          label="Has a torch"
+          state={camera.state}
+          field="hasTorch"
+        />
+      </SystemSettings>
       <StateSelect
-        label="Camera permission"
-        state={camera.state}
-        field="permission"
-        options={['undetermined', 'granted', 'denied']}
-      />
-      <StateSelect
-        label="Answer to camera request"
+        label="Answer to the prompt"
         state={camera.state}
         field="permissionAnswer"
         options={['granted', 'denied']}
       />
-      <StateToggle
-        label="Has a camera"
-        state={camera.state}
-        field="hasCamera"
-      />
-      <StateToggle label="Has a torch" state={camera.state} field="hasTorch" />
       <StateToggle
         label="Camera in use elsewhere"
         state={camera.state}
@@ -70,21 +78,14 @@ function PhotoLibraryControls({ services: { photoLibrary } }: SectionProps) {
   );
   return (
     <PanelSection title="Photo library">
-      <PanelRow label="Photos picked (0 cancels)">
-        <select
-          aria-label="Photos picked"
-          value={selectionCount}
-          onChange={({ target }) =>
-            photoLibrary.state.setState({
-              selectionCount: Number(target.value),
-            })
-          }
-        >
-          {SELECTION_COUNTS.map(count => (
-            <option key={count}>{count}</option>
-          ))}
-        </select>
-      </PanelRow>
+      <Select
+        label="Photos picked (0 cancels)"
+        value={String(selectionCount)}
+        options={SELECTION_COUNTS}
+        onChange={count =>
+          photoLibrary.state.setState({ selectionCount: Number(count) })
+        }
+      />
       <StateToggle
         label="Picker fails"
         state={photoLibrary.state}

@@ -2,18 +2,16 @@ import { useStore } from 'zustand';
 
 import type { LocationPermission } from '@/domain/position';
 
-import {
-  type FakeLocationState,
-  type FakePosition,
-  MOUNT_RAINIER,
-} from '../../fakes/location';
+import { type FakePosition, MOUNT_RAINIER } from '../../fakes/location';
 import {
   PanelRow,
   PanelSection,
   Readout,
   type SectionProps,
+  Select,
   StateSelect,
   StateToggle,
+  SystemSettings,
 } from '../controls';
 
 const PERMISSIONS: readonly LocationPermission[] = [
@@ -41,65 +39,40 @@ const POSITIONS: Record<string, FakePosition | null> = {
 };
 
 function LocationControls({ services: { location, lifecycle } }: SectionProps) {
-  const { permission, isSwitchedOn, position, watchCount } = useStore(
-    location.state,
-  );
+  const { position, watchCount } = useStore(location.state);
   const positionName = Object.keys(POSITIONS).find(
     name => POSITIONS[name] === position,
   );
 
-  /** On a phone the user leaves the app to change these. */
-  function changeSystemSettings(settings: Partial<FakeLocationState>): void {
-    const { isActive } = lifecycle.state.getState();
-    lifecycle.state.setState({ isActive: false });
-    location.state.setState(settings);
-    lifecycle.state.setState({ isActive });
-  }
-
   return (
     <PanelSection title="Location">
-      <PanelRow label="Location permission">
-        <select
-          aria-label="Location permission"
-          value={permission}
-          onChange={({ target }) =>
-            changeSystemSettings({
-              permission: target.value as LocationPermission,
-            })
-          }
-        >
-          {PERMISSIONS.map(name => (
-            <option key={name}>{name}</option>
-          ))}
-        </select>
-      </PanelRow>
+      <SystemSettings lifecycle={lifecycle}>
+        <StateSelect
+          label="Location permission"
+          state={location.state}
+          field="permission"
+          options={PERMISSIONS}
+        />
+        <StateToggle
+          label="Location switched on"
+          state={location.state}
+          field="isSwitchedOn"
+        />
+      </SystemSettings>
       <StateSelect
-        label="Answer to the location dialog"
+        label="Answer to the prompt"
         state={location.state}
         field="dialogAnswer"
         options={PERMISSIONS}
       />
-      <PanelRow label="Location switched on">
-        <input
-          type="checkbox"
-          aria-label="Location switched on"
-          checked={isSwitchedOn}
-          onChange={() => changeSystemSettings({ isSwitchedOn: !isSwitchedOn })}
-        />
-      </PanelRow>
-      <PanelRow label="Position">
-        <select
-          aria-label="Position"
-          value={positionName}
-          onChange={({ target }) =>
-            location.state.setState({ position: POSITIONS[target.value] })
-          }
-        >
-          {Object.keys(POSITIONS).map(name => (
-            <option key={name}>{name}</option>
-          ))}
-        </select>
-      </PanelRow>
+      <Select
+        label="Position"
+        value={positionName}
+        options={Object.keys(POSITIONS)}
+        onChange={name =>
+          location.state.setState({ position: POSITIONS[name] })
+        }
+      />
       <Readout
         label="Location watch"
         value={watchCount > 0 ? 'running' : 'stopped'}
@@ -140,8 +113,13 @@ function BatteryControls({ services: { battery } }: SectionProps) {
   );
 }
 
-function formatSwitch(isOn: boolean): string {
-  return isOn ? '● on' : '○ off';
+function Indicator({ label, isOn }: { label: string; isOn: boolean }) {
+  return (
+    <Readout
+      label={label}
+      value={isOn ? <span className="lit">● on</span> : '○ off'}
+    />
+  );
 }
 
 function SignalReadouts({
@@ -152,9 +130,9 @@ function SignalReadouts({
   const isAwake = useStore(keepAwake.state, state => state.holderCount > 0);
   return (
     <PanelSection title="SOS">
-      <Readout label="SOS torch" value={formatSwitch(isTorchLit)} />
-      <Readout label="Vibration" value={formatSwitch(isVibrating)} />
-      <Readout label="Screen kept awake" value={formatSwitch(isAwake)} />
+      <Indicator label="SOS torch" isOn={isTorchLit} />
+      <Indicator label="Vibration" isOn={isVibrating} />
+      <Indicator label="Screen kept awake" isOn={isAwake} />
     </PanelSection>
   );
 }

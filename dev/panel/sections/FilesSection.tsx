@@ -8,6 +8,7 @@ import {
   Readout,
   StateSelect,
   StateToggle,
+  Toggle,
   type SectionProps,
 } from '../controls';
 
@@ -39,14 +40,11 @@ export function FilesSection({
     <PanelSection title="Files">
       <Readout label="Stored photos" value={photoCount} />
       <Readout label="Temporary files" value={temporaryFileCount} />
-      <PanelRow label="File writes fail">
-        <input
-          type="checkbox"
-          aria-label="File writes fail"
-          checked={isWriteFailing}
-          onChange={toggleWriteFailure}
-        />
-      </PanelRow>
+      <Toggle
+        label="File writes fail"
+        isChecked={isWriteFailing}
+        onChange={toggleWriteFailure}
+      />
       <StateToggle label="Zip fails" state={archive.state} field="isFailing" />
       <StateSelect
         label="File dialog"
