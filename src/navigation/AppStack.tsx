@@ -1,6 +1,8 @@
 import {
   DarkTheme,
   NavigationContainer,
+  useNavigationContainerRef,
+  type NavigationState,
   type Theme,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
@@ -33,8 +35,30 @@ interface AppStackProps extends PropsWithChildren {
 
 /** A stack of the screens in `children`, plus the emergency screens, which need no stored data. */
 export function AppStack({ coordinator, children }: AppStackProps) {
+  const container = useNavigationContainerRef();
+
+  /**
+   * A change of `children` removes the screen below an open emergency screen,
+   * which then has no way back. The routes keep their keys, so SOS continues.
+   */
+  function restoreFirstScreen(state: NavigationState | undefined): void {
+    const firstName = state?.routeNames[0];
+    if (state && firstName && state.routes[0]?.name !== firstName) {
+      const routes = state.routes.map(({ key, name, params }) => ({
+        key,
+        name,
+        params,
+      }));
+      container.resetRoot({ routes: [{ name: firstName }, ...routes] });
+    }
+  }
+
   return (
-    <NavigationContainer theme={navigationTheme}>
+    <NavigationContainer
+      ref={container}
+      theme={navigationTheme}
+      onStateChange={restoreFirstScreen}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {children}
         <Stack.Screen
