@@ -48,3 +48,24 @@ describe.each([
     expect(screen.queryByRole('heading', { name: title })).toBeNull();
   });
 });
+
+describe('a tap outside a sheet', () => {
+  const queryChoice = () => screen.queryByText('Add manually');
+
+  it('is ignored as the second half of a double tap', async () => {
+    await openAddSheet();
+
+    await pressButton('Dismiss');
+
+    expect(queryChoice()).not.toBeNull();
+  });
+
+  it('closes it after the double-tap timeout', async () => {
+    await openAddSheet();
+    await advanceTime(400);
+
+    await pressButton('Dismiss');
+
+    expect(queryChoice()).toBeNull();
+  });
+});
