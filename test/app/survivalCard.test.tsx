@@ -38,14 +38,6 @@ it('links to Squad when there is no squad', async () => {
   expect(screen.getByRole('button', { name: 'Add adult male' })).toBeVisible();
 });
 
-it('links to Inventory when there is no food or water', async () => {
-  await openDashboard({ squad: createFamilyOfFour() });
-
-  await pressButton('Go to Inventory');
-
-  expect(screen.getByText('No supplies yet')).toBeVisible();
-});
-
 it('reads 0 days for a supply without items', async () => {
   await openDashboard({
     squad: createSquad('adultFemale'),

@@ -51,12 +51,6 @@ export function SurvivalCard() {
           onPress={() => navigation.navigate('Tabs', { screen: 'Squad' })}
         />
       )}
-      {figures?.estimate.foodDays === 0 && figures.estimate.waterDays === 0 && (
-        <Button
-          label="Go to Inventory"
-          onPress={() => navigation.navigate('Tabs', { screen: 'Inventory' })}
-        />
-      )}
       <SupplyBar
         category="food"
         dayCount={figures?.estimate.foodDays ?? null}
