@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { captureState } from '../support/captureState';
-import { swipeRowLeft } from '../support/inventory';
+import { saveLongName, swipeRowLeft } from '../support/inventory';
 import { getButton, getField, openTab } from '../support/test';
 
 function captureInventory(
@@ -43,6 +43,11 @@ captureInventory('inventory-location', page =>
 captureInventory('inventory-undo', page =>
   getButton(page, 'Use one: Crackers').click(),
 );
+
+captureInventory('inventory-long-name', async page => {
+  await saveLongName(page);
+  await getButton(page, /^Use one: Wholegrain/).click();
+});
 
 captureInventory('inventory-swiped', page => swipeRowLeft(page, /^Crackers/));
 

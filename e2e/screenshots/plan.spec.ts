@@ -1,18 +1,14 @@
 import type { Page } from '@playwright/test';
 
 import { captureState } from '../support/captureState';
+import { saveLongName } from '../support/inventory';
+import { addAdult } from '../support/squad';
 import { getButton, getField, openTab } from '../support/test';
 
 const LARGE_INVENTORY = 'large-inventory&itemCount=10000';
 
 function openPlan(page: Page): Promise<void> {
   return getButton(page, 'Plan').click();
-}
-
-async function addAdult(page: Page): Promise<void> {
-  await openTab(page, 'Squad');
-  await getButton(page, 'Add adult male').click();
-  await openTab(page, 'Dashboard');
 }
 
 async function enterTarget(page: Page, text: string): Promise<void> {
@@ -27,10 +23,6 @@ function scrollToHeading(page: Page, name: string): Promise<void> {
     .getByRole('heading', { name })
     .evaluate(heading => heading.scrollIntoView());
 }
-
-captureState('survival-card-no-stock', 'empty', addAdult);
-
-captureState('survival-card-expiry-loss', LARGE_INVENTORY);
 
 captureState('plan', 'household', openPlan);
 
@@ -55,6 +47,20 @@ captureState('plan-invalid-target', 'household', page =>
 captureState('plan-item-choice', 'household', async page => {
   await openPlan(page);
   await getButton(page, /^Crackers, 3 boxes/).click();
+});
+
+captureState('plan-long-name', 'household', async page => {
+  await saveLongName(page);
+  await openTab(page, 'Dashboard');
+  await openPlan(page);
+  await getButton(page, /^Wholegrain/).click();
+});
+
+captureState('plan-date-missing', 'household', async page => {
+  await openPlan(page);
+  await getButton(page, /^Crackers, 3 boxes/).click();
+  await getButton(page, /^Replace it/).click();
+  await getButton(page, 'Save').click();
 });
 
 captureState('plan-no-squad', 'empty', openPlan);

@@ -1,6 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { getButton, openTab } from './test';
+import { getButton, getField, openTab } from './test';
+
+const LONGEST_NAME =
+  'Wholegrain rye crispbread with sunflower and pumpkin seeds 2';
 
 export async function openNewItem(page: Page): Promise<void> {
   await openTab(page, 'Inventory');
@@ -11,6 +14,13 @@ export async function openNewItem(page: Page): Promise<void> {
 export async function openItem(page: Page, name: RegExp): Promise<void> {
   await openTab(page, 'Inventory');
   await getButton(page, name).first().click();
+}
+
+/** Gives the household's expired crackers a name of 60 characters. */
+export async function saveLongName(page: Page): Promise<void> {
+  await openItem(page, /^Crackers/);
+  await getField(page, 'Name').fill(LONGEST_NAME);
+  await getButton(page, 'Save').click();
 }
 
 export async function swipeRowLeft(page: Page, name: RegExp): Promise<void> {
