@@ -1,9 +1,9 @@
+import { useRecyclingState } from '@shopify/flash-list';
 import { memo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { useRecyclingState } from '@shopify/flash-list';
 
 import { AppText } from '@/components/AppText';
 import { ConsumeButton } from '@/components/ConsumeButton';
@@ -76,7 +76,7 @@ export const SwipeableItemRow = memo(function ItemRowSegment({
         overshootRight={false}
         containerStyle={isFirst && styles.withoutDivider}
         renderRightActions={renderDeleteButton}
-        onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+        onSwipeableWillOpen={() => setIsSwiped(true)}
         onSwipeableClose={() => setIsSwiped(false)}
       >
         <ItemRow
