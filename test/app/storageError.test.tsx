@@ -6,6 +6,7 @@ import { queueFile } from '../backupHelpers';
 import { createItem } from '../factories';
 import { createSeededServices } from '../loadStore';
 import {
+  advanceTime,
   fillField,
   installFakeClock,
   openTab,
@@ -72,6 +73,33 @@ it('opens SOS', async () => {
   await pressButton(/^SOS/);
 
   expect(screen.getByRole('button', { name: /^Stop/ })).toBeVisible();
+});
+
+describe('when Retry succeeds under SOS', () => {
+  const READ_DURATION_MS = 2000;
+
+  beforeEach(async () => {
+    const { storage } = await startWithFailingRead();
+    const { getMany } = storage;
+    storage.state.setState({ isReadFailing: false });
+    storage.getMany = keys =>
+      new Promise(resolve =>
+        setTimeout(() => resolve(getMany(keys)), READ_DURATION_MS),
+      );
+    await pressButton('Retry');
+    await pressButton(/^SOS/);
+    await advanceTime(3 * READ_DURATION_MS);
+  });
+
+  it('keeps signalling', () => {
+    expect(screen.getByText('Signalling · 00:06')).toBeVisible();
+  });
+
+  it('opens the Dashboard on Stop', async () => {
+    await pressButton('Stop');
+
+    expect(screen.getByRole('tab', { name: 'Dashboard' })).toBeSelected();
+  });
 });
 
 it('opens the guides', async () => {
