@@ -1,25 +1,20 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
+import { useIsPastDoubleTap } from '@/hooks/useIsPastDoubleTap';
 import { colors, radius, spacing } from '@/theme';
 
 const MIN_RING_SIZE = 148;
 const MAX_RING_SIZE = 260;
 const RING_GAP_RATIO = 0.07;
-/** Stop appears under the finger that opened SOS, so a double tap must not reach it. */
-const DOUBLE_TAP_TIMEOUT_MS = 400;
 
 /** As large as the free height allows. */
 export function StopButton({ onPress }: { onPress(): void }) {
   const [ringSize, setRingSize] = useState(MIN_RING_SIZE);
-  const [isEnabled, setIsEnabled] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsEnabled(true), DOUBLE_TAP_TIMEOUT_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  // Stop appears under the finger that opened SOS.
+  const isEnabled = useIsPastDoubleTap();
 
   function fitRing({ nativeEvent }: LayoutChangeEvent): void {
     setRingSize(Math.min(nativeEvent.layout.height, MAX_RING_SIZE));
