@@ -40,6 +40,29 @@ test('a swipe and a confirmation delete an item', async ({ page }) => {
   await expect(getButton(page, 'Expired 0')).toBeVisible();
 });
 
+test('an open swipe does not move to the item that reuses its row', async ({
+  page,
+}) => {
+  await page.goto('/?scenario=household');
+  await openTab(page, 'Inventory');
+  await swipeRowLeft(page, /^Crackers/);
+  await expect(getButton(page, 'Delete Crackers')).toBeVisible();
+
+  await getButton(page, 'OK 31').click();
+
+  await expect(getButton(page, /^Crackers/)).toBeHidden();
+  await expect
+    .poll(() =>
+      page
+        .getByTestId('inventory-row')
+        .evaluateAll(
+          rows =>
+            rows.filter(row => row.getBoundingClientRect().left < 0).length,
+        ),
+    )
+    .toBe(0);
+});
+
 test('the Inventory mounts at most 60 of 5,000 rows', async ({ page }) => {
   await page.goto('/?scenario=large-inventory');
   await openTab(page, 'Inventory');

@@ -5,7 +5,7 @@ import { ListRow } from '@/components/ListRow';
 import { ListSection } from '@/components/ListSection';
 import { getExpiryOverview } from '@/domain/expiryOverview';
 import { formatCount, formatDaysUntil } from '@/domain/formatting';
-import { useAppState } from '@/hooks/useAppStore';
+import { useItemsWhileFocused } from '@/hooks/useItemsWhileFocused';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useToday } from '@/hooks/useToday';
 import type { InventoryParams } from '@/types/navigation';
@@ -13,7 +13,7 @@ import type { InventoryParams } from '@/types/navigation';
 export function UseFirstList() {
   const navigation = useRootNavigation();
   const today = useToday();
-  const items = useAppState(state => state.items);
+  const items = useItemsWhileFocused();
   const { soonestItems, expiredCount } = useMemo(
     () => getExpiryOverview(items, today),
     [items, today],

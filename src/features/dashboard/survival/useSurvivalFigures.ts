@@ -10,6 +10,7 @@ import {
   type SurvivalEstimate,
 } from '@/domain/survivalEstimate';
 import { useAppState } from '@/hooks/useAppStore';
+import { useItemsWhileFocused } from '@/hooks/useItemsWhileFocused';
 import { useToday } from '@/hooks/useToday';
 
 export interface SurvivalFigures {
@@ -24,7 +25,7 @@ export interface SurvivalFigures {
 export function useSurvivalFigures(targetDays: number): SurvivalFigures | null {
   const today = useToday();
   const squad = useAppState(state => state.squad);
-  const items = useAppState(state => state.items);
+  const items = useItemsWhileFocused();
 
   return useMemo(() => {
     const need = calculateDailyNeed(squad);

@@ -1,5 +1,5 @@
 import { useRecyclingState } from '@shopify/flash-list';
-import { memo, useRef } from 'react';
+import { memo, useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
@@ -36,6 +36,10 @@ export const SwipeableItemRow = memo(function ItemRowSegment({
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [isSwiped, setIsSwiped] = useRecyclingState(false, [item.id]);
 
+  // The list recycles rows, so an open swipe would move to another item.
+  // A key would also prevent that, but it remounts every row that scrolls in.
+  useLayoutEffect(() => swipeableRef.current?.reset(), [item.id]);
+
   function requestDelete(): void {
     swipeableRef.current?.close();
     void confirmDelete(item);
@@ -69,9 +73,7 @@ export const SwipeableItemRow = memo(function ItemRowSegment({
     <View
       style={[styles.segment, isFirst && styles.first, isLast && styles.last]}
     >
-      {/* The list recycles rows; without the key, an open swipe would move to another item. */}
       <ReanimatedSwipeable
-        key={item.id}
         ref={swipeableRef}
         overshootRight={false}
         containerStyle={isFirst && styles.withoutDivider}

@@ -9,6 +9,7 @@ import {
 } from '@/domain/inventoryList';
 import type { Item } from '@/domain/model';
 import { useAppState } from '@/hooks/useAppStore';
+import { useItemsWhileFocused } from '@/hooks/useItemsWhileFocused';
 import { useToday } from '@/hooks/useToday';
 import type { InventoryParams } from '@/types/navigation';
 
@@ -40,7 +41,7 @@ export function useInventoryView(
   params: InventoryParams | undefined,
 ): FilterState & InventoryView {
   const today = useToday();
-  const items = useAppState(state => state.items);
+  const items = useItemsWhileFocused();
   const sortOrder = useAppState(state => state.deviceState.sortOrder);
   const [filter, setFilter] = useState(() => toFilter(params));
   const [appliedParams, setAppliedParams] = useState(params);

@@ -14,6 +14,7 @@ import {
 } from '@/domain/shoppingList';
 import { calculateShortfall } from '@/domain/shortfall';
 import { useAppState } from '@/hooks/useAppStore';
+import { useItemsWhileFocused } from '@/hooks/useItemsWhileFocused';
 import { useToday } from '@/hooks/useToday';
 
 export interface Plan {
@@ -28,7 +29,7 @@ export interface Plan {
 export function usePlan(): Plan {
   const today = useToday();
   const squad = useAppState(state => state.squad);
-  const items = useAppState(state => state.items);
+  const items = useItemsWhileFocused();
   const targetDays = useAppState(state => state.settings.targetDays);
 
   const outlook = useMemo(
