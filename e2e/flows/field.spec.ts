@@ -52,6 +52,16 @@ for (const scenario of ['empty', 'household']) {
   });
 }
 
+test('SOS needs no scrolling on a small phone with 200% text', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  await page.goto('/?scenario=household&fontScale=2');
+
+  await expect(getButton(page, 'SOS')).toBeInViewport({ ratio: 1 });
+});
+
 test('without a map app, the sheet copies the coordinates', async ({
   page,
 }) => {

@@ -5,8 +5,8 @@ import { spacing } from '@/theme';
 
 import { AppText } from './AppText';
 
-/** `9,999.9` is the longest figure that fits a 320 pt screen at display size. */
-const MAX_DISPLAY_LENGTH = 7;
+/** `999.9` is the longest figure that fits beside its unit at display size on a 320 pt screen. */
+const MAX_DISPLAY_LENGTH = 5;
 
 /** The headline figure. A null `dayCount` means that there is no estimate. */
 export function DaysFigure({ dayCount }: { dayCount: number | null }) {
