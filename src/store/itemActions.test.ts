@@ -55,6 +55,19 @@ describe('saveItem', () => {
     },
   );
 
+  it('names no removed photo when the item was deleted under an open editor', async () => {
+    const { item, store } = await createStoreWithPhoto();
+    await deleteItem(store, item.id);
+
+    const savedItem = await saveItem(store, {
+      itemId: item.id,
+      draft: item,
+      photos: [{ kind: 'stored', fileName: 'old.jpg' }],
+    });
+
+    expect(savedItem.photoUris).toEqual([]);
+  });
+
   it('succeeds when only the removal of the replaced photo fails', async () => {
     const { services, replacePhoto } = await createStoreWithPhoto();
     services.files.state.setState({ failingOperations: ['remove'] });

@@ -36,11 +36,11 @@ export function saveItem(
     const photoUris: string[] = [];
     try {
       for (const photo of photos) {
-        photoUris.push(
-          photo.kind === 'stored'
-            ? photo.fileName
-            : await copyPhoto(services, photo.path),
-        );
+        if (photo.kind === 'temporary') {
+          photoUris.push(await copyPhoto(services, photo.path));
+        } else if (previous.photoUris.includes(photo.fileName)) {
+          photoUris.push(photo.fileName);
+        }
       }
       const item = reviseItem(previous, { ...draft, photoUris }, now);
       await commit({ savedItems: [item] });
