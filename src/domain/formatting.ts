@@ -87,3 +87,17 @@ export function formatDaysUntil(isoDate: IsoDate, today: IsoDate): string {
   }
   return dayCount === 1 ? 'tomorrow' : `in ${formatCount(dayCount, 'day')}`;
 }
+
+const MAX_SHORT_NAME_LENGTH = 24;
+
+/** Shortens a long item name for a toast. */
+export function formatShortName(name: string): string {
+  // Spreading splits by code point, so an emoji is never cut in half.
+  const characters = [...name];
+  return characters.length > MAX_SHORT_NAME_LENGTH
+    ? `${characters
+        .slice(0, MAX_SHORT_NAME_LENGTH - 1)
+        .join('')
+        .trimEnd()}…`
+    : name;
+}

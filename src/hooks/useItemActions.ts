@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import { useOverlays } from '@/components/overlay/useOverlays';
 import { reportSaveFailure, showToast } from '@/components/toast';
+import { formatShortName } from '@/domain/formatting';
 import type { Item } from '@/domain/model';
 import { formatQuantity } from '@/domain/units';
 import { changeItemQuantity, deleteItem } from '@/store/itemActions';
@@ -32,7 +33,7 @@ export function useItemActions(): ItemActions {
         const { quantity, unit } = change.item;
         const remainder =
           quantity === 0 ? 'used up' : `${formatQuantity(quantity, unit)} left`;
-        showToast(`${name}: ${remainder}`, {
+        showToast(`${formatShortName(name)}: ${remainder}`, {
           label: 'Undo',
           onPress: () =>
             changeItemQuantity(store, id, -change.appliedDelta).catch(
@@ -57,7 +58,7 @@ export function useItemActions(): ItemActions {
         }
         try {
           await deleteItem(store, id);
-          showToast(`Deleted ${name}`);
+          showToast(`Deleted ${formatShortName(name)}`);
           return true;
         } catch (error) {
           reportSaveFailure(error);

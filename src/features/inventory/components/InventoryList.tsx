@@ -98,7 +98,7 @@ export function InventoryList({
           message="Try another name, or clear the filters."
         >
           <Button
-            variant="secondary"
+            variant="text"
             label="Show everything"
             onPress={() => updateFilter(EMPTY_FILTER)}
           />

@@ -7,6 +7,7 @@ import {
   showErrorToast,
   showToast,
 } from '@/components/toast';
+import { formatShortName } from '@/domain/formatting';
 import { toDraft, type ItemFormValues } from '@/domain/itemForm/values';
 import type { ItemDraft } from '@/domain/model';
 import { useAppStore } from '@/hooks/useAppStore';
@@ -98,7 +99,7 @@ export function useItemEditor(
       return;
     }
     store.services.haptics.playTap();
-    showToast(`Saved ${draft.name}`);
+    showToast(`Saved ${formatShortName(draft.name)}`);
     closeEditor(destination);
   }
 
