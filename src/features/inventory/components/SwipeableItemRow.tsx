@@ -3,18 +3,18 @@ import { memo, useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
+  type SwipeableProps,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { AppText } from '@/components/AppText';
 import { ConsumeButton } from '@/components/ConsumeButton';
-import { Icon } from '@/components/Icon';
 import { ItemRow } from '@/components/ItemRow';
-import { Touchable } from '@/components/Touchable';
 import type { Item } from '@/domain/model';
 import { useItemActions } from '@/hooks/useItemActions';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useToday } from '@/hooks/useToday';
-import { colors, COMPACT_MAX_FONT_SCALE, radius } from '@/theme';
+import { colors, radius } from '@/theme';
+
+import { SwipeDeleteButton } from './SwipeDeleteButton';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
@@ -51,22 +51,16 @@ export const SwipeableItemRow = memo(function ItemRowSegment({
     }
   }
 
-  const renderDeleteButton = () => (
-    <Touchable
-      aria-label={`Delete ${item.name}`}
-      aria-hidden={!isSwiped}
+  const renderDeleteButton: SwipeableProps['renderRightActions'] = (
+    _progress,
+    translation,
+  ) => (
+    <SwipeDeleteButton
+      itemName={item.name}
+      isRevealed={isSwiped}
+      translation={translation}
       onPress={requestDelete}
-      style={styles.deleteButton}
-    >
-      <Icon name="trash-outline" color="onPrimary" />
-      <AppText
-        variant="label"
-        color="onPrimary"
-        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-      >
-        Delete
-      </AppText>
-    </Touchable>
+    />
   );
 
   return (
@@ -115,9 +109,4 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: radius.card,
   },
   withoutDivider: { marginTop: -1 },
-  deleteButton: {
-    width: 84,
-    alignItems: 'center',
-    backgroundColor: colors.danger,
-  },
 });
